@@ -26,7 +26,7 @@ export function searchTermsOfNumber(typed: string): string[] {
   if (national === '') return [dialed, `<${callingCode}>`];
 
   // The last term finds a national number whose own first digit looks like a trunk prefix.
-  return [dialed, `<${callingCode}>${national}`, `<>${national}`, ` ${national}`];
+  return [callingCode + national, `<${callingCode}>${national}`, `<>${national}`, ` ${national}`];
 }
 
 function dialedKeys(text: string): string {

@@ -9,14 +9,17 @@ const LIST_MARKS = /[/\\|&~〜、\n]/g;
 const LOCAL_NUMBER_DIGITS = 7;
 
 /** As in "121,1234", which opens a voicemail. */
-const PIN_DIGITS = 4;
+const PIN = /^\d{4}$/;
 
 const NATIONAL_NUMBER = /^0\d{7,}$/;
 
 /** Whether text without pauses names a second number, whole or by its last digits. */
 export function listsTwoNumbers(text: string, region: string): boolean {
-  const isOneNumber = isFull(text, region);
+  // France's "15 18" would otherwise pass for one short number.
+  const pairs = text.match(/^(\d\d)\D+(\d\d)$/)?.slice(1);
+  if (pairs?.every((pair) => isShort(pair, region))) return true;
 
+  const isOneNumber = isFull(text, region);
   const hasMarkAfterNumber = splitsAt(LIST_MARKS, text).some(([first, second]) => {
     if (isFull(first, region)) return true;
     return !isOneNumber && isShort(first, region) && isNumber(second, region);
@@ -32,12 +35,12 @@ export function listsTwoNumbers(text: string, region: string): boolean {
 
 /** Whether what follows a single comma or semicolon is another number, rather than keys to press. */
 export function pauseStartsSecondNumber(first: string, pauses: string, region: string): boolean {
-  const second = pauses.split(/[,;]/)[1]?.trim();
-  if (!second || /[*#]/.test(second)) return false;
+  const [, second] = pauses.split(/[,;]/);
+  if (!first || !second || /[*#]/.test(second)) return false;
+  if (isShort(first, region)) return !PIN.test(second) && isNumber(second, region);
 
-  const secondLength = digitsOf(second).length;
-  if (isShort(first, region)) return secondLength !== PIN_DIGITS && isNumber(second, region);
-  if (secondLength < Math.min(LOCAL_NUMBER_DIGITS, digitsOf(first).length)) return false;
+  const shortestNumber = Math.min(LOCAL_NUMBER_DIGITS, digitsOf(first).length);
+  if (digitsOf(second).length < shortestNumber) return false;
 
   const isWrittenInGroups = /\d\D+\d/.test(second);
   return isWrittenInGroups || isFull(second, region);
