@@ -31,6 +31,9 @@ const MANIFEST_NAME = `${NAME_PREFIX}backup.json`;
 const SETUP_NAME = `${NAME_PREFIX}setup.json`;
 const LOCALE_NAME = `${NAME_PREFIX}locale.json`;
 
+/** A zip holds no date before 1980, and the clock of a phone out of a drawer can say 1970. */
+const ENTRY_DATE = new Date(2000, 0, 1);
+
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const ZIP_HEADER_BYTES = 30;
 
@@ -64,7 +67,7 @@ export function writeBackupFile({ payload, defaultRegion, language, photos }: Ba
   const manifest = strToU8(JSON.stringify({ format: FORMAT, checksums }));
 
   // JPEGs do not shrink, so compressing would only cost time.
-  return zipSync({ [MANIFEST_NAME]: manifest, ...files }, { level: 0 });
+  return zipSync({ [MANIFEST_NAME]: manifest, ...files }, { level: 0, mtime: ENTRY_DATE });
 }
 
 export function readBackupFile(bytes: Uint8Array): Result<Backup, BackupCause> {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { MAX_BACKUP_BYTES, readBackupFile, writeBackupFile } from '../../src/rules/backup-file';
@@ -29,10 +29,18 @@ function inFolder(folder) {
   return Object.fromEntries(entries);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a backup holds nothing but the setup, the locale and the photos', () => {
   const written = writeBackupFile({ ...backup, passwordHash: 'secret', events: ['secret'] });
 
   expect(unzipSync(written)).toEqual(contents);
+});
+
+test('a backup is saved on a phone whose clock fell back to 1970', () => {
+  jest.spyOn(Date, 'now').mockReturnValue(0);
+
+  expect(() => writeBackupFile(backup)).not.toThrow();
 });
 
 describe('a backup opens', () => {
@@ -97,10 +105,7 @@ describe('a backup is damaged', () => {
 
   test('wherever it is cut off after the zip signature', () => {
     for (let length = 4; length < file.length; length += 1) {
-      const result = readBackupFile(file.subarray(0, length));
-
-      // A zip's last few bytes are zeros that nothing needs.
-      expect([refuse('damaged'), accept(backup)]).toContainEqual(result);
+      expect(readBackupFile(file.subarray(0, length))).toEqual(refuse('damaged'));
     }
   });
 
