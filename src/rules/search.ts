@@ -1,6 +1,6 @@
 import { dropInvisibles, JOINER } from './characters';
 
-/** Accents, Hebrew points and Arabic vowel marks. The marks of Indic scripts are vowels, and stay. */
+/** Accents, Hebrew points and Arabic vowel marks. Indic vowel signs are not optional. */
 const OPTIONAL_MARK = /[\u0300-\u036f]|[\u05b0-\u05bd\u05c1\u05c2]|[\u064b-\u065f\u0670]|\u0640/;
 const APOSTROPHE = /['’ʼ]/;
 const IGNORED = new RegExp(`${OPTIONAL_MARK.source}|${APOSTROPHE.source}|${JOINER.source}`, 'g');

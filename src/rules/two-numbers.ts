@@ -33,7 +33,7 @@ export function listsTwoNumbers(text: string, region: string): boolean {
   });
 }
 
-/** Whether what follows a single comma or semicolon is another number, rather than keys to press. */
+/** Whether what follows a single comma or semicolon is another number, not keys to press. */
 export function pauseStartsSecondNumber(first: string, pauses: string, region: string): boolean {
   const [, second] = pauses.split(/[,;]/);
   if (!first || !second || /[*#]/.test(second)) return false;

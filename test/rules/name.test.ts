@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { initialsOf, readName, shortenName } from '../../src/rules/name';
 import { accept, refuse } from '../../src/rules/result';

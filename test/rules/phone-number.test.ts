@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import emergencyNumbers from '../../src/rules/emergency-numbers.json';
 import { readPhoneNumber } from '../../src/rules/phone-number';

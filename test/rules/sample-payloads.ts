@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shortenName } from '../../src/rules/name';
 import { LOCK_MODES } from '../../src/rules/setup';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import QRCode from 'qrcode';
 
 import { writeSetupCode } from '../../src/rules/setup-code';

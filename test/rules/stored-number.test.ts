@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import examples from 'libphonenumber-js/examples.mobile.json';
 import { getExampleNumber } from 'libphonenumber-js/max';
 
@@ -39,6 +39,7 @@ describe('a number is shown', () => {
     ['with its pauses', '+12025550112,,4321#', 'US', '(202) 555-0112,,4321#'],
     ['as it is when it is short', '#7119', 'JP', '#7119'],
     ['in international form when it would pass for a short one', '+6837746', 'NU', '+683 7746'],
+    ['in international form when it would not read back', '+49168498', 'DE', '+49 168498'],
   ])('%s', (_, stored, region, shown) => {
     expect(formatPhoneNumber(stored, region)).toBe(shown);
   });
