@@ -41,6 +41,13 @@ export function numberToDial(stored: string, region: string): string {
   return national ? digitsOf(national) + pauses : stored;
 }
 
+/** What `numberToDial` gives, with spaces between the groups of digits. */
+export function formatAsDialed(stored: string, region: string): string {
+  if (numberToDial(stored, region) !== stored) return formatPhoneNumber(stored, region);
+  const { dialed, pauses } = splitAtPause(stored);
+  return (parseE164(dialed)?.formatInternational() ?? dialed) + pauses;
+}
+
 function splitAtPause(stored: string): { dialed: string; pauses: string } {
   const [dialed] = stored.split(/[,;]/, 1);
   return { dialed, pauses: stored.slice(dialed.length) };

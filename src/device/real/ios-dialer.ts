@@ -9,8 +9,12 @@ const REFUSAL_LIMIT_MS = 1000;
 export class IosDialer implements Dialer {
   constructor(private readonly links: LinkOpener) {}
 
+  isEmergencyNumber(number: string): boolean {
+    return isWorldwideEmergencyNumber(number);
+  }
+
   needsAnotherPress(number: string): boolean {
-    return !isWorldwideEmergencyNumber(number);
+    return !this.isEmergencyNumber(number);
   }
 
   dial(number: string): Promise<DialResult> {

@@ -1,4 +1,5 @@
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import cldr from 'cldr-localenames-full/main/en/territories.json';
 
 export default {
   common: {
@@ -74,6 +75,7 @@ export default {
     create: 'Create a password',
     createNew: 'Choose a new password',
     length: 'Use 4 to 8 digits.',
+    tooShort: 'That is too short. Use at least 4 digits.',
     repeat: 'Enter it again',
     repeatPrompt: 'The same digits once more.',
     mismatch: 'The two passwords differ. Please start again.',
@@ -180,7 +182,6 @@ export default {
     title: 'Who should SOS call?',
     advice: 'Choose whoever is most likely to answer.',
     addFirst: 'Add a person first, then choose them here.',
-    second: 'Second person: {{name}}',
     secondDetail: 'Offered after SOS',
     secondTitle: 'Who else can help?',
     secondAdvice: 'After an SOS call, this person is one press away.',
@@ -213,6 +214,7 @@ export default {
     takePhoto: 'Take photo',
     fromGallery: 'From gallery',
     removePhoto: 'Remove photo',
+    copyingPhoto: 'Adding the photo…',
     photoFailed: 'The photo could not be added. Try another one, or free some space.',
     import: 'Import from device contacts',
     name: 'Name',
@@ -271,8 +273,6 @@ export default {
     title: 'Who should they call?',
     advice: 'Tick everyone. Their photos come too.',
     already: 'Already added',
-    changeNumber: 'Change number',
-    changeNumberOf: 'Change number for {{name}}',
     typeInstead: 'Type a name and number',
     full: 'All 50 slots are taken. Untick or delete someone first.',
     add_one: 'Add {{count}} person',
@@ -357,6 +357,7 @@ export default {
     damaged: 'This backup is damaged. Save a new one on the other phone.',
     newer: 'This backup is from a newer version of this app. Update the app first.',
   },
+  countries: cldr.main.en.localeDisplayNames.territories as Record<string, string>,
   iosPermissions: {
     camera: 'The camera takes a contact’s photo and scans a setup code from another phone.',
     contacts: 'Your contacts are shown so that you can copy a name, number and photo to a tile.',
