@@ -1,0 +1,1 @@
+export { AddPeopleScreen as default } from '../../screens/add-people/add-people-screen';

@@ -1,0 +1,1 @@
+export { CallPermissionScreen as default } from '../../screens/first-run/call-permission-screen';

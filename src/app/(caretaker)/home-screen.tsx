@@ -1,0 +1,1 @@
+export { HomeButtonScreen as default } from '../../screens/home-button/home-button-screen';

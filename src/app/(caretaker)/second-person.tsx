@@ -1,0 +1,1 @@
+export { SecondPersonScreen as default } from '../../screens/sos-contact/second-person-screen';

@@ -1,0 +1,1 @@
+export { SosContactScreen as default } from '../../screens/sos-contact/sos-contact-screen';

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DeviceContact } from '../../rules/device-contact';
+import type { PickedPerson } from '../../rules/newcomers';
+import { keepLeftToRight } from '../../rules/text-direction';
+import { useDirection } from '../../ui/direction';
+import { LinkRow } from '../../ui/row';
+import type { WayBack } from '../shared/page';
+import { SearchPage } from '../shared/search-page';
+import { PersonFace, UnavailableRow, WhyNobody } from './parts';
+import { useAddressBook } from './use-address-book';
+import { WhichNumber } from './which-number';
+
+interface ContactPickerProps {
+  back: WayBack;
+  onPick: (picked: PickedPerson) => void;
+}
+
+/** The Device Contact Picker: one person, and one of their numbers. */
+export function ContactPicker({ back, onPick }: ContactPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const [query, setQuery] = useState('');
+  const { matches, emptiness } = useAddressBook(query);
+  const [asking, setAsking] = useState<DeviceContact | null>(null);
+
+  function renderRow(person: DeviceContact): ReactElement {
+    const [number, ...otherNumbers] = person.numbers;
+    if (!number) return <UnavailableRow person={person} reason={t('addressBook.noNumber')} />;
+    const shownNumber = keepLeftToRight(number.text, direction);
+    return (
+      <LinkRow
+        leading={<PersonFace person={person} />}
+        title={person.name || shownNumber}
+        detail={shownNumber}
+        onPress={() => (otherNumbers.length > 0 ? setAsking(person) : onPick({ person, number }))}
+      />
+    );
+  }
+
+  if (asking) return <WhichNumber person={asking} onPick={onPick} onBack={() => setAsking(null)} />;
+  return (
+    <SearchPage
+      title={t('addressBook.title')}
+      back={back}
+      search={{ label: t('addressBook.search'), value: query, onChange: setQuery }}
+      items={matches}
+      keyOf={(person) => person.id}
+      renderRow={renderRow}
+    >
+      {emptiness && <WhyNobody emptiness={emptiness} />}
+    </SearchPage>
+  );
+}

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Contact } from '../../rules/setup';
+import { contactInSlot, range, slotsOfPage } from '../../rules/slots';
+import { useSetup } from '../../state/hooks';
+import { Icon } from '../../ui/icon';
+import { SosBadge } from '../../ui/marks';
+import { useFrame } from '../../ui/safe-frame';
+import { Text } from '../../ui/text';
+import { radii, space, targets, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { ContactFace } from './contact-face';
+
+const TWO_COLUMNS_FROM_WIDTH = 340;
+
+interface SlotGridProps {
+  /** Slots count from 1 here, as people count them. */
+  labelForEmpty: (slot: number) => string;
+  onPress: (slotIndex: number) => void;
+}
+
+/** Every slot of every page, laid out as on Home where the names have room. */
+export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElement {
+  const { t } = useTranslation();
+  const { contacts, settings } = useSetup();
+  const { fontScale } = useWindowDimensions();
+  const hasTwoColumns = useFrame().width / fontScale >= TWO_COLUMNS_FROM_WIDTH;
+
+  function slotAt(slotIndex: number): ReactElement {
+    const contact = contactInSlot(contacts, slotIndex);
+    const press = (): void => onPress(slotIndex);
+    return (
+      <View key={slotIndex} style={[styles.cell, { width: hasTwoColumns ? '50%' : '100%' }]}>
+        {contact ? (
+          <FilledSlot
+            contact={contact}
+            isSos={contact.id === settings.sosContactId}
+            onPress={press}
+          />
+        ) : (
+          <EmptySlot label={labelForEmpty(slotIndex + 1)} onPress={press} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      {range(1, settings.pageCount).map((page) => (
+        <View key={page} style={styles.page}>
+          {settings.pageCount > 1 && (
+            <Text role="heading" bold ink="secondary">
+              {t('settings.page', { number: page })}
+            </Text>
+          )}
+          <View style={styles.grid}>{slotsOfPage(page).map(slotAt)}</View>
+        </View>
+      ))}
+    </>
+  );
+}
+
+interface FilledSlotProps {
+  contact: Contact;
+  isSos: boolean;
+  onPress: () => void;
+}
+
+function FilledSlot({ contact, isSos, onPress }: FilledSlotProps): ReactElement {
+  const { t } = useTranslation();
+  const { card, line } = useTheme();
+  return (
+    <Touchable
+      label={contact.name}
+      hint={isSos ? t('settings.sosContact') : undefined}
+      onPress={onPress}
+      style={[styles.slot, { backgroundColor: card, borderColor: line }]}
+    >
+      <ContactFace contact={contact} />
+      <View style={styles.name}>
+        <Text bold>{contact.name}</Text>
+        {isSos && <SosBadge label={t('common.sos')} />}
+      </View>
+    </Touchable>
+  );
+}
+
+function EmptySlot(touch: { label: string; onPress: () => void }): ReactElement {
+  const { outline, inks } = useTheme();
+  return (
+    <Touchable {...touch} style={[styles.slot, styles.empty, { borderColor: outline }]}>
+      <Icon name="plusCircle" color={inks.action} />
+      <Text bold ink="action">
+        {touch.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.small },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { padding: 3 },
+  slot: {
+    flexGrow: 1,
+    minHeight: targets.caretaker,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 5,
+    borderWidth: 1,
+    borderRadius: radii.medium,
+  },
+  name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  empty: { justifyContent: 'center', borderWidth: 2, borderStyle: 'dashed' },
+});

@@ -1,0 +1,34 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { SECOND_TAP_MS } from '../rules/touch';
+
+interface TapGuardProps {
+  /** Names what is shown. The guard starts again when it changes. */
+  showing: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Swallows the second tap of a shaky hand, which lands on whatever has just appeared. */
+export function TapGuard({ showing, style, children }: TapGuardProps): ReactElement {
+  const [settled, setSettled] = useState<string | null>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(showing), SECOND_TAP_MS);
+    return () => {
+      clearTimeout(timer);
+      setSettled(null);
+    };
+  }, [showing]);
+
+  return (
+    <View collapsable={false} style={[styles.fill, style, settled !== showing && styles.guarding]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  guarding: { pointerEvents: 'box-only' },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { LINE_HEIGHT } from '../rules/text-fit';
+import { useDirection } from './direction';
+import { FONT_FAMILY, textSizes, useTheme, type Ink } from './theme';
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TextProps {
+  children: ReactNode;
+  size?: number;
+  /** How far the system's font size may enlarge this text. */
+  maxScale?: number;
+  bold?: boolean;
+  centered?: boolean;
+  ink?: Ink;
+  /** For text on a coloured surface, in place of an ink. */
+  color?: string;
+  role?: 'heading';
+  numberOfLines?: number;
+  style?: StyleProp<TextStyle>;
+}
+
+export function Text({
+  size = textSizes.body,
+  maxScale = MAX_FONT_SCALE,
+  bold,
+  centered,
+  ink = 'text',
+  color,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  const { inks } = useTheme();
+  const look: TextStyle = {
+    color: color ?? inks[ink],
+    fontSize: size,
+    lineHeight: size * LINE_HEIGHT,
+    writingDirection: useDirection(),
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale}
+      textBreakStrategy="simple"
+      style={[styles.text, look, bold && styles.bold, centered && styles.centered, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Title({
+  children,
+  centered,
+}: Pick<TextProps, 'children' | 'centered'>): ReactElement {
+  return (
+    <Text role="heading" bold size={textSizes.title} maxScale={1.3} centered={centered}>
+      {children}
+    </Text>
+  );
+}
+
+export function Heading({ children }: Pick<TextProps, 'children'>): ReactElement {
+  return (
+    <Text role="heading" bold size={textSizes.heading} maxScale={1.7}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILY, fontWeight: '400', flexShrink: 1, maxWidth: '100%' },
+  bold: { fontWeight: '700' },
+  centered: { textAlign: 'center' },
+});
