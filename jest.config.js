@@ -8,6 +8,7 @@ const untranspiledPackages = [
   '@noble',
   'phosphor-react-native',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!${untranspiledPackages.join('|')})`];
 
 module.exports = {
   // The first router test compiles every screen.
@@ -16,9 +17,26 @@ module.exports = {
     {
       displayName: 'phone',
       preset: 'jest-expo/android',
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.ts'],
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/browser/'],
-      transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'browser',
+      testMatch: ['<rootDir>/test/browser/*.test.ts'],
+      // Expo's preset would add helpers to the functions that Playwright sends to the page.
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+      transformIgnorePatterns,
     },
   ],
 };

@@ -1,28 +1,15 @@
 import { canChangeSlot } from './lock';
 import { SLOTS_PER_PAGE, type Setup } from './setup';
 import { lastFilledSlot, pageOf, range, slotsOfPage } from './slots';
-import { LINE_HEIGHT, linesNeeded, type Box } from './text-fit';
+import type { Box } from './text-fit';
+import { smallestTileHeight, tileLook, type TileLook } from './tile-look';
 
 export const TILE_GAP = 6;
 export const PAGER_HEIGHT = 72;
-export const MAX_NAME_LINES = 2;
 
-const TILE_BORDERS = 2;
-const MIN_PHOTO_HEIGHT = 64;
-const ROOMY_TILE_HEIGHT = 180;
 const MIN_SLOTS_DRAWN = 4;
-const SMALLEST_NAME = 28;
-const LARGER_NAMES = [36, 32];
 const ONE_COLUMN_ABOVE_FONT_SCALE = 1.5;
-
-/** How every tile of a page is drawn. */
-export interface TileLook {
-  nameSize: number;
-  maxNameScale: number;
-  nameHeight: number;
-  photoHeight: number;
-  photoWidth: number;
-}
+const MAX_NAME_SCALE = { oneColumn: 1.6, twoColumns: 1.2 };
 
 /** What Home shows at one time: a page, or part of one. */
 export interface Screenful {
@@ -56,20 +43,31 @@ function pagesToDraw(setup: Setup): number[] {
 }
 
 function layOutPage(setup: Setup, page: number, space: Box, fontScale: number): Screenful[] {
-  const people = setup.contacts.filter((contact) => pageOf(contact.slotIndex) === page);
   const columns = fontScale > ONE_COLUMN_ABOVE_FONT_SCALE ? 1 : 2;
+  const maxNameScale = columns === 1 ? MAX_NAME_SCALE.oneColumn : MAX_NAME_SCALE.twoColumns;
+  const tile = { width: shareOf(space.width, columns), fontScale, maxNameScale };
   const rows = rowsToDraw(setup, page, columns);
-  const names = people.map((contact) => contact.name);
-  const { rowsAtOnce, look } = fitRows({ rowCount: rows.length, columns, names }, space, fontScale);
+
+  const smallestRow = smallestTileHeight(namesIn(setup, rows), tile) + TILE_GAP;
+  const rowsThatFit = Math.max(1, Math.floor((space.height + TILE_GAP) / smallestRow));
+  const screenfulCount = Math.ceil(rows.length / rowsThatFit);
+  const rowsAtOnce = Math.ceil(rows.length / screenfulCount);
+  const tileHeight = shareOf(space.height, rowsAtOnce);
 
   const screenfuls: Screenful[] = [];
   for (let first = 0; first < rows.length; first += rowsAtOnce) {
     const shownRows = range(first, rowsAtOnce).map((index) => rows[index] ?? []);
-    const shownSlots = shownRows.flat();
-    const hasSomebody = people.some((contact) => shownSlots.includes(contact.slotIndex));
-    if (hasSomebody || showsEmptySlots(setup)) screenfuls.push({ rows: shownRows, look });
+    const names = namesIn(setup, shownRows);
+    if (names.length > 0 || showsEmptySlots(setup)) {
+      screenfuls.push({ rows: shownRows, look: tileLook(names, tile, tileHeight) });
+    }
   }
   return screenfuls;
+}
+
+function namesIn({ contacts }: Setup, rows: number[][]): string[] {
+  const slots = rows.flat();
+  return contacts.filter(({ slotIndex }) => slots.includes(slotIndex)).map(({ name }) => name);
 }
 
 function rowsToDraw(setup: Setup, page: number, columns: number): number[][] {
@@ -79,39 +77,6 @@ function rowsToDraw(setup: Setup, page: number, columns: number): number[][] {
   const slotCount = showsEmptySlots(setup) ? SLOTS_PER_PAGE : slotsInUse;
   const rowCount = Math.ceil(slotCount / columns);
   return range(0, rowCount).map((row) => range(firstSlot + row * columns, columns));
-}
-
-interface PageContent {
-  rowCount: number;
-  columns: number;
-  names: string[];
-}
-
-function fitRows(
-  { rowCount, columns, names }: PageContent,
-  space: Box,
-  fontScale: number,
-): { rowsAtOnce: number; look: TileLook } {
-  const maxNameScale = columns === 1 ? 1.6 : 1.2;
-  const scale = Math.min(fontScale, maxNameScale);
-  const tileWidth = shareOf(space.width, columns) - TILE_BORDERS;
-  const fitOneLine = (size: number): boolean =>
-    names.every((name) => linesNeeded(name, size * scale, tileWidth) === 1);
-  const nameLines = fitOneLine(SMALLEST_NAME) ? 1 : MAX_NAME_LINES;
-  const nameHeightAt = (size: number): number => Math.ceil(nameLines * size * scale * LINE_HEIGHT);
-
-  const smallestTile = MIN_PHOTO_HEIGHT + nameHeightAt(SMALLEST_NAME) + TILE_BORDERS;
-  const rowsThatFit = Math.floor((space.height + TILE_GAP) / (smallestTile + TILE_GAP));
-  const screenfulCount = Math.ceil(rowCount / Math.max(1, rowsThatFit));
-  const rowsAtOnce = Math.ceil(rowCount / screenfulCount);
-
-  const tileHeight = shareOf(space.height, rowsAtOnce) - TILE_BORDERS;
-  const isRoomy = tileHeight >= ROOMY_TILE_HEIGHT * scale;
-  const nameSize = isRoomy ? (LARGER_NAMES.find(fitOneLine) ?? SMALLEST_NAME) : SMALLEST_NAME;
-  const nameHeight = nameHeightAt(nameSize) + (isRoomy ? 2 * TILE_GAP : 0);
-  const photoHeight = Math.ceil(tileHeight - nameHeight);
-  const photoWidth = Math.min(photoHeight, Math.ceil(tileWidth));
-  return { rowsAtOnce, look: { nameSize, maxNameScale, nameHeight, photoHeight, photoWidth } };
 }
 
 function shareOf(length: number, parts: number): number {

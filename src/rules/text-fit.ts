@@ -26,13 +26,15 @@ function characterWidth(character: string): number {
   return FULL_WIDTH_LETTER.test(character) ? 1.02 : 1.25;
 }
 
-/** The width in em of each character of each word. */
-function measureWords(text: string): number[][] {
-  return text.split(' ').map((word) => Array.from(word, characterWidth));
+export function lineWidthInEm(text: string): number {
+  let width = 0;
+  for (const character of text) width += characterWidth(character);
+  return width;
 }
 
-function sum(widths: number[]): number {
-  return widths.reduce((total, width) => total + width, 0);
+/** Chinese and Japanese wrap anywhere, so they have no long words. */
+export function widestWordInEm(text: string): number {
+  return FULL_WIDTH_LETTER.test(text) ? 1 : Math.max(...text.split(' ').map(lineWidthInEm));
 }
 
 /** Wraps at spaces, and inside a word that is wider than the line. */
@@ -47,11 +49,12 @@ export function linesNeeded(text: string, fontSize: number, width: number): numb
     used = 0;
   }
 
-  for (const word of measureWords(text)) {
-    makeRoomFor(sum(word));
+  for (const word of text.split(' ')) {
+    makeRoomFor(lineWidthInEm(word));
     for (const character of word) {
-      makeRoomFor(character);
-      used += character;
+      const needed = characterWidth(character);
+      makeRoomFor(needed);
+      used += needed;
     }
     used += characterWidth(' ');
   }
@@ -64,9 +67,7 @@ export function heightNeeded(text: string, fontSize: number, width: number): num
 
 /** The largest size at which the text fits the box with its words whole, or else the smallest. */
 export function fittingSize(text: string, box: Box, smallest: number, largest: number): number {
-  // Chinese and Japanese wrap anywhere, so they have no long words.
-  const widestWord = FULL_WIDTH_LETTER.test(text) ? 1 : Math.max(...measureWords(text).map(sum));
-  const largestWithWholeWords = Math.min(largest, Math.floor(box.width / widestWord));
+  const largestWithWholeWords = Math.min(largest, Math.floor(box.width / widestWordInEm(text)));
   for (let size = largestWithWholeWords; size > smallest; size -= 2) {
     if (heightNeeded(text, size, box.width) <= box.height) return size;
   }

@@ -10,7 +10,7 @@ import {
 } from '../rules/activity';
 import type { Contact } from '../rules/setup';
 import { readStoredLog, writeStoredLog } from '../rules/stored-log';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import { hasSetAside, setAside } from './set-aside';
 
 const KEY = 'activity';

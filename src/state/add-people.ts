@@ -2,7 +2,7 @@ import type { NewContact } from '../rules/changes';
 import { planNewcomers, type PickedPerson, type Remark } from '../rules/newcomers';
 import { accept, type Result } from '../rules/result';
 import type { App } from './app';
-import { withDeadline } from './best-effort';
+import { withDeadline } from '../device/best-effort';
 import { present } from './present';
 import type { Refusal } from './setup-store';
 

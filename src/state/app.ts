@@ -7,7 +7,7 @@ import { createTranslator, switchLanguage, type Translator } from '../i18n/trans
 import { chooseLanguage } from '../rules/language';
 import type { Contact, Setup } from '../rules/setup';
 import { ActivityStore } from './activity-store';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import { callMachine, type CallActor } from './call-machine';
 import { Calls } from './calls';
 import { DraftStore } from './draft-store';

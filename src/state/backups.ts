@@ -8,20 +8,23 @@ import {
 import { refuse, type Result } from '../rules/result';
 import { payloadOf } from '../rules/transfer';
 import type { App } from './app';
-import { withDeadline } from './best-effort';
+import { withDeadline } from '../device/best-effort';
 import { runErrand } from './presence-machine';
 import { present } from './present';
 
 export type OpenCause = BackupCause | 'unreadable';
+export type BackupDestination = 'share_sheet' | 'folder';
 
-export async function shareBackup(app: App): Promise<void> {
+/** Says whether the file is known to be saved, which the share sheet never tells. */
+export async function saveBackup(app: App, destination: BackupDestination): Promise<boolean> {
+  const { backupFiles } = app.device;
   const bytes = await packSetup(app);
-  await runErrand(app.presence, () => app.device.backupFiles.share(fileName(), bytes));
-}
-
-export async function saveBackupToFolder(app: App): Promise<'saved' | 'cancelled'> {
-  const bytes = await packSetup(app);
-  return runErrand(app.presence, () => app.device.backupFiles.saveToFolder(fileName(), bytes));
+  if (destination === 'share_sheet') {
+    await runErrand(app.presence, () => backupFiles.share(fileName(), bytes));
+    return false;
+  }
+  const outcome = await runErrand(app.presence, () => backupFiles.saveToFolder(fileName(), bytes));
+  return outcome === 'saved';
 }
 
 /** Null when no file was chosen. */

@@ -3,7 +3,7 @@ import { canTryCall } from '../rules/phone-status';
 import type { Contact } from '../rules/setup';
 import { numberToDial } from '../rules/stored-number';
 import type { ActivityStore } from './activity-store';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import type { PhoneWatch } from './phone-watch';
 import type { SetupStore } from './setup-store';
 

@@ -9,7 +9,7 @@ import {
   type Draft,
   type DraftFields,
 } from '../rules/draft';
-import { bestEffort, withDeadline } from './best-effort';
+import { bestEffort, withDeadline } from '../device/best-effort';
 import type { PhotoLibrary } from './photo-library';
 import { runErrand, type PresenceActor } from './presence-machine';
 import { present } from './present';

@@ -5,7 +5,7 @@ import type { Draft } from '../rules/draft';
 import type { Contact, Setup } from '../rules/setup';
 import { sosContactOf } from '../rules/slots';
 import type { App } from './app';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import { keepAwake } from './keep-awake';
 import type { PhoneFacts } from './phone-watch';
 import { present } from './present';

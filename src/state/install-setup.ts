@@ -4,7 +4,7 @@ import { refuse } from '../rules/result';
 import type { Backup } from '../rules/backup-file';
 import type { TransferPayload } from '../rules/setup';
 import type { App } from './app';
-import { bestEffort, withDeadline } from './best-effort';
+import { bestEffort, withDeadline } from '../device/best-effort';
 import type { Saved } from './setup-store';
 
 /** A setup code carries no photos, country or language, so this phone keeps its own. */

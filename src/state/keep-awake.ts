@@ -1,5 +1,5 @@
 import type { Display } from '../device/feedback';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 
 /** Keeps the screen on until the returned function is called, if the phone lets it. */
 export function keepAwake(display: Display): () => void {

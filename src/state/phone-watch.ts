@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { UNKNOWN_STATUS, type PhoneStatus, type Power } from '../rules/phone-status';
 import type { ActivityStore } from './activity-store';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 
 // Flight mode and the ringer can change in the quick settings, without the app being left.
 const POLL_MS = 2000;

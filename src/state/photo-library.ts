@@ -1,5 +1,5 @@
 import type { PhotoFiles } from '../device/photos';
-import { bestEffort, withDeadline } from './best-effort';
+import { bestEffort, withDeadline } from '../device/best-effort';
 import type { SetupStore } from './setup-store';
 
 /** Keeps a photo file for exactly as long as a contact or the editor's draft uses it. */

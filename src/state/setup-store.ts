@@ -13,7 +13,7 @@ import type { Lockout, Setup } from '../rules/setup';
 import type { StoredCause } from '../rules/stored-document';
 import { readStoredSetup, writeStoredSetup } from '../rules/stored-setup';
 import { setupFrom, type SetupPlan } from '../rules/transfer';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import { hasSetAside, setAside } from './set-aside';
 
 const KEY = 'setup';

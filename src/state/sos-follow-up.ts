@@ -1,7 +1,7 @@
 import type { Storage } from '../device/storage';
 import { contactWithId } from '../rules/slots';
 import type { ActivityStore } from './activity-store';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import type { SetupStore } from './setup-store';
 import type { SosActor } from './sos-machine';
 

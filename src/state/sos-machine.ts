@@ -4,7 +4,7 @@ import type { Display, Haptics } from '../device/feedback';
 import type { Translator } from '../i18n/translator';
 import type { Contact } from '../rules/setup';
 import type { ActivityStore } from './activity-store';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import { DIALER_PATIENCE_MS, type Calls } from './calls';
 import { keepAwake } from './keep-awake';
 import { present } from './present';
@@ -70,7 +70,10 @@ export const sosMachine = setup({
     }),
     countDown: assign({ secondsLeft: ({ context }) => context.secondsLeft - 1 }),
     buzz: ({ context }) => bestEffort(() => context.haptics.tick()),
-    announceSecond: ({ context }) => context.speech.announce(String(context.secondsLeft)),
+    announceSecond: ({ context: { speech, secondsLeft } }) => {
+      // An earlier number would cut off the sentence that says who will be called.
+      if (secondsLeft <= 2) speech.announce(String(secondsLeft));
+    },
     sayWhoWillBeCalled: ({ context: { speech, translator, contact, isPractice } }) => {
       const sentences = [translator.t('sos.countdown', { name: present(contact).name })];
       if (isPractice) sentences.unshift(translator.t('sos.practice'));

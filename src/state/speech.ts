@@ -1,6 +1,6 @@
 import type { Device } from '../device/device';
 import type { Translator } from '../i18n/translator';
-import { bestEffort } from './best-effort';
+import { bestEffort } from '../device/best-effort';
 import type { SetupStore } from './setup-store';
 
 /** Gives words to the screen reader or to the app's voice, never to both. Nothing here throws. */

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { initialsOf } from '../rules/name';
-import { fittingSize } from '../rules/text-fit';
+import { fittingSize, type Box } from '../rules/text-fit';
 import { Text } from './text';
-import { faceColors, type Surface } from './theme';
+import { faceColors } from './theme';
 
 const SMALLEST_INITIALS = 10;
 
@@ -15,53 +15,64 @@ export interface Portrait {
 
 export interface FaceProps extends Portrait {
   size: number;
-  /** Where this differs from `size`, the photo is cropped to fill it. */
+  /** A narrower face is cropped. A wider one keeps its photo square, so that no chin is cut off. */
   width?: number;
   radius?: number;
-}
-
-export function faceColorOf(colorIndex: number): Surface {
-  return faceColors[colorIndex % faceColors.length];
 }
 
 /** A photo, or initials on a colour when there is none or its file is gone. */
 export function Face(props: FaceProps): ReactElement {
   const { name, photoUrl, colorIndex, size, width = size, radius = size / 4 } = props;
   const [brokenUrl, setBrokenUrl] = useState<string | null>(null);
-  const { background, text } = faceColorOf(colorIndex);
-  const box = { width, height: size };
+  const { background, text } = faceColors[colorIndex % faceColors.length];
+  const look = { width, height: size, borderRadius: radius, backgroundColor: background };
   const hasPhoto = photoUrl !== null && photoUrl !== brokenUrl;
 
   return (
-    <View
-      aria-hidden
-      style={[styles.face, box, { borderRadius: radius, backgroundColor: background }]}
-    >
+    <View aria-hidden style={[styles.face, look]}>
       {hasPhoto ? (
-        <Image
-          source={{ uri: photoUrl }}
-          style={box}
-          fadeDuration={0}
-          accessibilityIgnoresInvertColors
+        <Photo
+          uri={photoUrl}
+          size={size}
+          hasSides={width > size}
           onError={() => setBrokenUrl(photoUrl)}
         />
       ) : (
-        <Initials name={name} faceSize={Math.min(size, width)} color={text} />
+        <Initials name={name} face={{ width, height: size }} color={text} />
       )}
     </View>
   );
 }
 
+interface PhotoProps {
+  uri: string;
+  size: number;
+  hasSides: boolean;
+  onError: () => void;
+}
+
+/** The sides take the colour of the photo's own background: they are its corner, much enlarged. */
+function Photo({ uri, size, hasSides, onError }: PhotoProps): ReactElement {
+  const image = { source: { uri }, fadeDuration: 0, accessibilityIgnoresInvertColors: true };
+  const square = { width: size, height: size };
+  return (
+    <>
+      {hasSides && <Image {...image} style={[square, styles.enlargedCorner]} />}
+      <Image {...image} style={square} onError={onError} />
+    </>
+  );
+}
+
 interface InitialsProps {
   name: string;
-  faceSize: number;
+  face: Box;
   color: string;
 }
 
-function Initials({ name, faceSize, color }: InitialsProps): ReactElement {
+function Initials({ name, face, color }: InitialsProps): ReactElement {
   const initials = initialsOf(name);
-  const box = { width: faceSize * 0.7, height: faceSize * 0.6 };
-  const size = fittingSize(initials, box, SMALLEST_INITIALS, Math.floor(faceSize * 0.46));
+  const box = { width: face.width * 0.7, height: face.height * 0.7 };
+  const size = fittingSize(initials, box, SMALLEST_INITIALS, Math.floor(face.height * 0.55));
   return (
     <Text bold centered size={size} maxScale={1} color={color}>
       {initials}
@@ -71,4 +82,11 @@ function Initials({ name, faceSize, color }: InitialsProps): ReactElement {
 
 const styles = StyleSheet.create({
   face: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  enlargedCorner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'left top',
+    transform: [{ scale: 64 }],
+  },
 });

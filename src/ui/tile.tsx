@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_NAME_LINES, type TileLook } from '../rules/grid';
-import { Face, faceColorOf, type Portrait } from './face';
+import { MAX_NAME_LINES, type TileLook } from '../rules/tile-look';
+import { Face, type Portrait } from './face';
 import { Text } from './text';
 import { useTheme } from './theme';
 
 export const TILE_RADIUS = 22;
 
-/** A face above a name. A wide tile fills its sides with colour, so that no chin is cut off. */
+/** A face above a name. */
 export function Tile(props: Portrait & TileLook): ReactElement {
   const { nameSize, maxNameScale, nameHeight, photoHeight, photoWidth, ...portrait } = props;
   const { card, outline } = useTheme();
 
   return (
     <View style={[styles.tile, { backgroundColor: card, borderColor: outline }]}>
-      <View
-        style={[styles.photo, { backgroundColor: faceColorOf(portrait.colorIndex).background }]}
-      >
+      <View style={styles.photo}>
         <Face {...portrait} size={photoHeight} width={photoWidth} radius={0} />
       </View>
       <View style={[styles.name, { minHeight: nameHeight }]}>

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { BackupFiles } from '../backup-files';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 
 const CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
@@ -71,7 +71,7 @@ async function readPicked(file: File): Promise<Uint8Array> {
   } finally {
     // iOS hands over a temporary copy. Android hands over the original.
     if (Platform.OS === 'ios') {
-      attempt(() => file.delete());
+      bestEffort(() => file.delete());
     }
   }
 }

@@ -1,7 +1,7 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 
 import type { Dictation, DictationSupport } from '../dictation';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 import { canRecognizeOnDevice, onDeviceLocale } from './dictation-locale';
 
 const SILENCE_ERRORS = ['no-speech', 'speech-timeout'];
@@ -33,7 +33,7 @@ export class RealDictation implements Dictation {
       recognizer.removeAllListeners('result');
       recognizer.removeAllListeners('error');
       recognizer.removeAllListeners('end');
-      attempt(restorePlaybackVolume);
+      bestEffort(restorePlaybackVolume);
     }
   }
 

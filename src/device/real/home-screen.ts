@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import type { AndroidPhone } from '../../../modules/simple-phone';
 import type { HomeScreen } from '../system-settings';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 import { openAndroidSettings } from './system-settings';
 
 export class AndroidHomeScreen implements HomeScreen {
@@ -19,7 +19,7 @@ export class AndroidHomeScreen implements HomeScreen {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         subscription.remove();
-        attempt(() => this.withdrawUnlessChosen());
+        bestEffort(() => this.withdrawUnlessChosen());
       }
     });
   }

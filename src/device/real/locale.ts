@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Locale } from '../locale';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 
 export class RealLocale implements Locale {
   constructor(private readonly readSimCountry: () => string | null) {}
@@ -11,7 +11,7 @@ export class RealLocale implements Locale {
   }
 
   simCountry(): string | null {
-    return toCountry(attempt(this.readSimCountry));
+    return toCountry(bestEffort(this.readSimCountry) ?? null);
   }
 
   region(): string | null {

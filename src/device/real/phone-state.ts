@@ -1,7 +1,7 @@
 import type { AndroidPhone } from '../../../modules/simple-phone';
-import type { PhoneStatus } from '../../rules/phone-status';
+import { UNKNOWN_STATUS, type PhoneStatus } from '../../rules/phone-status';
 import type { PhoneState } from '../phone-state';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 
 const SIM_STATE_ABSENT = 1;
 const SIM_STATE_READY = 5;
@@ -12,11 +12,11 @@ export class AndroidPhoneState implements PhoneState {
 
   read(): PhoneStatus {
     return {
-      line: attempt(() => this.readLine()),
-      callPermission: attempt(() => this.phone.hasCallPermission()),
-      flightMode: attempt(() => this.phone.isFlightModeOn()),
-      ringerOff: attempt(() => this.phone.ringerMode() !== RINGER_MODE_NORMAL),
-      inCall: attempt(() => this.phone.isInCall()),
+      line: bestEffort(() => this.readLine()) ?? null,
+      callPermission: bestEffort(() => this.phone.hasCallPermission()) ?? null,
+      flightMode: bestEffort(() => this.phone.isFlightModeOn()) ?? null,
+      ringerOff: bestEffort(() => this.phone.ringerMode() !== RINGER_MODE_NORMAL) ?? null,
+      inCall: bestEffort(() => this.phone.isInCall()) ?? null,
     };
   }
 
@@ -33,12 +33,4 @@ export class AndroidPhoneState implements PhoneState {
   }
 }
 
-export const iosPhoneState: PhoneState = {
-  read: () => ({
-    line: null,
-    callPermission: null,
-    flightMode: null,
-    ringerOff: null,
-    inCall: null,
-  }),
-};
+export const iosPhoneState: PhoneState = { read: () => UNKNOWN_STATUS };

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { PhotoFiles } from '../photos';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 import { saveSquarePhoto } from './square-photo';
 
 export const photoFiles: PhotoFiles = {
@@ -61,6 +61,6 @@ function newPhotoFile(): File {
 /** The app's cache holds only copies. A picture anywhere else is somebody's original. */
 function removeIfTemporary(uri: string): void {
   if (uri.startsWith(Paths.cache.uri)) {
-    attempt(() => new File(uri).delete());
+    bestEffort(() => new File(uri).delete());
   }
 }

@@ -8,7 +8,7 @@ import {
 } from 'expo-image-picker';
 
 import type { PhotoPicker } from '../photos';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 
 /** The crop step lets a caretaker take one face out of a family picture. */
 const SQUARE_PICTURE: ImagePickerOptions = {
@@ -19,7 +19,7 @@ const SQUARE_PICTURE: ImagePickerOptions = {
 
 export const photoPicker: PhotoPicker = {
   async pick(source) {
-    attempt(removeEarlierCopies);
+    bestEffort(removeEarlierCopies);
     const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     return uriOf(await launch(SQUARE_PICTURE));
   },

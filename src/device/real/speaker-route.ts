@@ -1,5 +1,5 @@
 import type { AndroidPhone } from '../../../modules/simple-phone';
-import { attempt } from './attempt';
+import { bestEffort } from '../best-effort';
 
 /** Long enough to find the system dialer's button. A call that starts later is another call. */
 const CALL_START_LIMIT_MS = 60_000;
@@ -26,11 +26,11 @@ export function routeNextCallToSpeaker(phone: AndroidPhone): void {
       return;
     }
     isRouted = true;
-    attempt(() => phone.setSpeakerOn(true));
+    bestEffort(() => phone.setSpeakerOn(true));
   }
 
   function onCallEnd(): void {
     subscription.remove();
-    attempt(() => phone.setSpeakerOn(false));
+    bestEffort(() => phone.setSpeakerOn(false));
   }
 }

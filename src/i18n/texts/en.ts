@@ -88,7 +88,7 @@ export default {
   },
   welcome: {
     hello: 'Hello',
-    title: 'Familiar faces, easy calls',
+    title: 'Familiar faces,\neasy calls',
     message: 'Welcome. Let’s get this phone ready for someone you look after.',
     quick: 'Takes a few minutes',
     offline: 'No account, no internet',
@@ -348,6 +348,7 @@ export default {
     note: 'It holds no password and no activity. Anyone who has the file can open it.',
     share: 'Save or send a backup',
     saveToFolder: 'Save to a folder',
+    preparing: 'Preparing the backup…',
     saved: 'The backup has been saved.',
     saveFailed: 'The backup could not be saved. Free some space and try again.',
     open: 'Open a backup file',

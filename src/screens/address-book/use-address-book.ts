@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { createContactSearch } from '../../rules/address-book';
 import type { DeviceContact } from '../../rules/device-contact';
 import type { App } from '../../state/app';
-import { withDeadline } from '../../state/best-effort';
+import { withDeadline } from '../../device/best-effort';
 import { useApp } from '../../state/hooks';
 
 /** Why the list is empty. */

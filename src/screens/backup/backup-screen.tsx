@@ -1,27 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Backup } from '../../rules/backup-file';
-import { saveBackupToFolder, shareBackup } from '../../state/backups';
+import { saveBackup, type BackupDestination } from '../../state/backups';
 import { useApp } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { Message, Note } from '../../ui/message';
 import { IncomingSetup } from '../receive/incoming-setup';
 import { OpenBackupButton } from '../receive/open-backup-button';
 import { Page, useBackToSettings } from '../shared/page';
-import { useAttempt } from '../shared/use-attempt';
+
+const tones = { preparing: 'soft', saved: 'good', saveFailed: 'bad' } as const;
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
   const back = useBackToSettings();
-  const { attempt, hasFailed } = useAttempt();
-  const [isInFolder, setIsInFolder] = useState(false);
+  const [status, setStatus] = useState<keyof typeof tones | null>(null);
   const [incoming, setIncoming] = useState<Backup | null>(null);
 
-  async function saveToFolder(): Promise<void> {
-    setIsInFolder(false);
-    const outcome = await saveBackupToFolder(app);
-    setIsInFolder(outcome === 'saved');
+  async function save(destination: BackupDestination): Promise<void> {
+    setStatus('preparing');
+    try {
+      const isKnownToBeSaved = await saveBackup(app, destination);
+      setStatus(isKnownToBeSaved ? 'saved' : null);
+    } catch {
+      setStatus('saveFailed');
+    }
   }
 
   if (incoming) {
@@ -39,19 +43,14 @@ export function BackupScreen(): ReactElement {
       back={back}
       footer={<OpenBackupButton onOpened={setIncoming} />}
     >
-      <Button
-        icon="shareNetwork"
-        label={t('backup.share')}
-        onPress={() => attempt(() => shareBackup(app))}
-      />
+      <Button icon="shareNetwork" label={t('backup.share')} onPress={() => save('share_sheet')} />
       <Button
         kind="soft"
         icon="fileArrowDown"
         label={t('backup.saveToFolder')}
-        onPress={() => attempt(saveToFolder)}
+        onPress={() => save('folder')}
       />
-      {hasFailed && <Message tone="bad">{t('backup.saveFailed')}</Message>}
-      {isInFolder && <Message tone="good">{t('backup.saved')}</Message>}
+      {status && <Message tone={tones[status]}>{t(`backup.${status}`)}</Message>}
       <Note tone="soft">{t('backup.note')}</Note>
     </Page>
   );

@@ -36,7 +36,7 @@ export function CallStatus({
 function HoldToEar(): ReactElement {
   const { t } = useTranslation();
   const { inks, surfaces } = useTheme();
-  const box = { width: useCallerWidth() - 2 * space.section, height: 72 };
+  const box = { width: 260, height: 72 };
   return (
     <>
       <View style={styles.sound}>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hashPassword } from '../../rules/password';
 import { refuse } from '../../rules/result';
-import { bestEffort } from '../../state/best-effort';
+import { bestEffort } from '../../device/best-effort';
 import { useApp } from '../../state/hooks';
 import type { Saved } from '../../state/setup-store';
 import { Message } from '../../ui/message';

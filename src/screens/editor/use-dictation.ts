@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shortenName } from '../../rules/name';
-import { bestEffort, withDeadline } from '../../state/best-effort';
+import { bestEffort, withDeadline } from '../../device/best-effort';
 import { useApp } from '../../state/hooks';
 
 export type DictationTrouble =

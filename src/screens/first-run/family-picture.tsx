@@ -26,7 +26,7 @@ const relatives = [
 export function FamilyPicture(): ReactElement {
   const { t } = useTranslation();
   const { page, surfaces } = useTheme();
-  const widest = useIsShortScreen() ? 230 : 360;
+  const widest = useIsShortScreen() ? 200 : 360;
   const width = Math.min(widest, useFrame().width - 2 * space.large);
   const small = { width: width * 0.3, height: width * 0.3, borderRadius: width * 0.07 };
   const large = { width: width * 0.48, height: width * 0.48, borderRadius: width * 0.1 };

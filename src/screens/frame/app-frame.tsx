@@ -3,7 +3,7 @@ import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { App } from '../../state/app';
-import { bestEffort } from '../../state/best-effort';
+import { bestEffort } from '../../device/best-effort';
 import { AppContext } from '../../state/hooks';
 import { DirectionContext } from '../../ui/direction';
 import { FeedbackContext, type Feedback } from '../../ui/feedback';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { bestEffort } from '../../state/best-effort';
+import { bestEffort } from '../../device/best-effort';
 import { useApp } from '../../state/hooks';
 import { present } from '../../state/present';
 import { Button } from '../../ui/button';

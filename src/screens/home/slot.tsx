@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TileLook } from '../../rules/grid';
+import type { TileLook } from '../../rules/tile-look';
 import { canChangeSlot } from '../../rules/lock';
 import type { Contact, LockMode } from '../../rules/setup';
 import { HOLD_MS } from '../../rules/touch';

@@ -40,8 +40,19 @@ export function NewPassword({ title, back, save }: NewPasswordProps): ReactEleme
     setError(t('refusals.not_saved'));
   }
 
+  const pad = (
+    <PasswordPad
+      submitLabel={isRepeating ? t('password.save') : t('password.next')}
+      submitIcon="checkCircle"
+      onSubmit={isRepeating ? takeSecond : takeFirst}
+      onDigit={() => setError(null)}
+      disabled={isSaving}
+    />
+  );
+
   return (
     <Page
+      footer={pad}
       back={back}
       title={isRepeating ? t('password.repeat') : title}
       advice={isRepeating ? t('password.repeatPrompt') : t('password.length')}
@@ -51,13 +62,6 @@ export function NewPassword({ title, back, save }: NewPasswordProps): ReactEleme
       ) : (
         <Note tone="warning">{t('password.forgotten')}</Note>
       )}
-      <PasswordPad
-        submitLabel={isRepeating ? t('password.save') : t('password.next')}
-        submitIcon="checkCircle"
-        onSubmit={isRepeating ? takeSecond : takeFirst}
-        onDigit={() => setError(null)}
-        disabled={isSaving}
-      />
     </Page>
   );
 }

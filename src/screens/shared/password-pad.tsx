@@ -130,10 +130,10 @@ function Key({ kind, icon, ...touch }: KeyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pad: { flexGrow: 1, gap: 6 },
+  pad: { flexGrow: 1, gap: 4 },
   dots: {
     width: 240,
-    height: 48,
+    height: 42,
     marginBottom: 'auto',
     alignSelf: 'center',
     flexDirection: 'row',
@@ -144,7 +144,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
   },
   dot: { width: space.large, height: space.large, borderRadius: space.small },
-  keys: { flexDirection: 'row', gap: 6 },
+  keys: { flexDirection: 'row', gap: 4 },
   key: {
     flex: 1,
     alignItems: 'center',

@@ -3,16 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Contact } from '../../rules/setup';
 import { contactInSlot, range, slotsOfPage } from '../../rules/slots';
+import { widestWordInEm } from '../../rules/text-fit';
 import { useSetup } from '../../state/hooks';
 import { Icon } from '../../ui/icon';
 import { SosBadge } from '../../ui/marks';
 import { useFrame } from '../../ui/safe-frame';
 import { Text } from '../../ui/text';
-import { radii, space, targets, useTheme } from '../../ui/theme';
+import { radii, space, targets, textSizes, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ContactFace } from './contact-face';
 
-const TWO_COLUMNS_FROM_WIDTH = 340;
+// In two columns, the page's margin and a slot's face and padding leave a name this much less
+// than half the screen.
+const WIDTH_AROUND_NAME = 81;
+const NARROWEST_LABEL_IN_EM = 5;
 
 interface SlotGridProps {
   /** Slots count from 1 here, as people count them. */
@@ -25,7 +29,9 @@ export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElemen
   const { t } = useTranslation();
   const { contacts, settings } = useSetup();
   const { fontScale } = useWindowDimensions();
-  const hasTwoColumns = useFrame().width / fontScale >= TWO_COLUMNS_FROM_WIDTH;
+  const roomInEm = (useFrame().width / 2 - WIDTH_AROUND_NAME) / (textSizes.body * fontScale);
+  const wordWidths = contacts.map((contact) => widestWordInEm(contact.name));
+  const hasTwoColumns = roomInEm >= Math.max(NARROWEST_LABEL_IN_EM, ...wordWidths);
 
   function slotAt(slotIndex: number): ReactElement {
     const contact = contactInSlot(contacts, slotIndex);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localeFor } from '../../rules/language';
-import { bestEffort } from '../../state/best-effort';
+import { bestEffort } from '../../device/best-effort';
 import { useApp } from '../../state/hooks';
 
 const formats = {

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { Contact } from '../../rules/setup';
 import { range } from '../../rules/slots';
 import { COUNTDOWN_SECONDS } from '../../state/sos-machine';
-import { Face, faceColorOf } from '../../ui/face';
+import { Face } from '../../ui/face';
 import { useFrame, useIsShortScreen } from '../../ui/safe-frame';
 import { Text } from '../../ui/text';
 import { radii, space, textSizes, useTheme } from '../../ui/theme';
@@ -31,7 +31,6 @@ export function CountdownPhoto({
   const portrait = usePortrait(contact);
   const { width, top } = useFrame();
   const { countdown } = useTheme().surfaces;
-  const backgroundColor = faceColorOf(portrait.colorIndex).background;
   const numberLook = { backgroundColor: countdown.background, borderColor: countdown.text };
   const number = (
     <Text bold centered size={textSizes.countdown} maxScale={1} color={countdown.text}>
@@ -42,7 +41,7 @@ export function CountdownPhoto({
   if (useIsShortScreen()) {
     const faceWidth = width - CARD_WIDTH - 2 * space.small;
     return (
-      <View style={[styles.sideBySide, { height, backgroundColor }]}>
+      <View style={styles.sideBySide}>
         <Face {...portrait} size={height} width={faceWidth} radius={0} />
         <View style={[styles.card, numberLook, { marginTop: top }]}>{number}</View>
       </View>
@@ -52,9 +51,7 @@ export function CountdownPhoto({
   const photoHeight = height - RING_SIZE + RING_OVERLAP;
   return (
     <View style={styles.stacked}>
-      <View style={[styles.stacked, { backgroundColor }]}>
-        <Face {...portrait} size={photoHeight} width={width} radius={0} />
-      </View>
+      <Face {...portrait} size={photoHeight} width={width} radius={0} />
       <View style={[styles.ring, numberLook]}>
         <SecondMarks secondsLeft={secondsLeft} />
         {number}

@@ -12,6 +12,10 @@ import { Heading, Text, Title } from '../../ui/text';
 import { space, targets, useTheme } from '../../ui/theme';
 import { ScrollingPage } from '../shared/page';
 import { PasswordPad } from '../shared/password-pad';
+import { useHeightAboveSos } from '../sos/sos-bar';
+
+// On the smallest phones the title gives way, so that the whole keypad shows above SOS.
+const HEIGHT_WITH_TITLE = 450;
 
 export function UnlockScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +23,7 @@ export function UnlockScreen(): ReactElement {
   const { then } = useLocalSearchParams();
   const { inks } = useTheme();
   const isShort = useIsShortScreen();
+  const hasRoomForTitle = useHeightAboveSos() >= HEIGHT_WITH_TITLE;
   const isUnlocked = useIsUnlocked();
   const maySeeDraft = useMaySeeDraft();
   const secondsBlocked = useSelector(lock, ({ context }) => context.lockout.unlockBlockedSeconds);
@@ -37,27 +42,35 @@ export function UnlockScreen(): ReactElement {
   const Headline = isShort ? Heading : Title;
   return (
     <ScrollingPage>
-      <BigButton
-        kind="back"
-        picture="arrowFatLeft"
-        label={t('common.back')}
-        height={targets.caller}
-        onPress={router.back}
-      />
-      <View style={styles.words}>
-        <View style={styles.title}>
-          <Icon name="lock" color={inks.action} size={28} />
-          <Headline>{t('unlock.title')}</Headline>
+      <View style={styles.content}>
+        <BigButton
+          kind="back"
+          picture="arrowFatLeft"
+          label={t('common.back')}
+          height={targets.caller}
+          onPress={router.back}
+        />
+        <View style={styles.words}>
+          {hasRoomForTitle && (
+            <View style={styles.title}>
+              <Icon name="lock" color={inks.action} size={28} />
+              <Headline>{t('unlock.title')}</Headline>
+            </View>
+          )}
+          {secondsBlocked > 0 ? (
+            <Blocked seconds={secondsBlocked} />
+          ) : (
+            <Prompt wasWrong={wasWrong} />
+          )}
         </View>
-        {secondsBlocked > 0 ? <Blocked seconds={secondsBlocked} /> : <Prompt wasWrong={wasWrong} />}
+        <PasswordPad
+          submitLabel={t('unlock.submit')}
+          submitIcon="lockOpen"
+          onSubmit={tryPassword}
+          onDigit={() => setWasWrong(false)}
+          disabled={secondsBlocked > 0}
+        />
       </View>
-      <PasswordPad
-        submitLabel={t('unlock.submit')}
-        submitIcon="lockOpen"
-        onSubmit={tryPassword}
-        onDigit={() => setWasWrong(false)}
-        disabled={secondsBlocked > 0}
-      />
     </ScrollingPage>
   );
 }
@@ -85,6 +98,7 @@ function Blocked({ seconds }: { seconds: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 6 },
   words: { flexGrow: 1, justifyContent: 'flex-end' },
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.small },
 });

@@ -1,0 +1,246 @@
+import { router } from 'expo-router';
+import { redirectSystemPath } from '../../src/app/+native-intent';
+import {
+  createPassword,
+  enterPassword,
+  expectHome,
+  expectNoText,
+  expectText,
+  happen,
+  hold,
+  launch,
+  leaveAndReturn,
+  moveClock,
+  openApp,
+  openSettings,
+  press,
+  pressSystemBack,
+  type,
+  unlock,
+  waitSeconds,
+} from '../support/app';
+import { mum } from '../support/people';
+import { neverAnswers, PASSWORD } from '../support/phone';
+
+async function tryWrongPassword(times) {
+  await hold('Setup');
+  for (let tries = 0; tries < times; tries++) await enterPassword('0000', 'Unlock');
+}
+
+async function expectLocked() {
+  expectHome();
+  await hold('Setup');
+  expectText('Enter the password to make changes.');
+}
+
+describe('the gear', () => {
+  test('explains the hold after a shorter press', async () => {
+    await openApp();
+
+    await hold('Setup', 1.9);
+
+    expectText('Hold for 2 seconds to open Setup');
+  });
+
+  test('asks for the password even with the lock off', async () => {
+    await openApp({ lockMode: 'off' });
+
+    await expectLocked();
+  });
+});
+
+describe('Unlock', () => {
+  test('says that a password is wrong', async () => {
+    await openApp();
+
+    await tryWrongPassword(1);
+
+    expectText('Wrong password. Try again.');
+  });
+
+  test('lets a mistyped digit be deleted', async () => {
+    await openApp();
+    await hold('Setup');
+
+    await enterPassword(['1', '2', '9', 'Delete', '3', '4'], 'Unlock');
+
+    expectText('Settings');
+  });
+
+  test('does not tell a child how to get around the password', async () => {
+    await openApp();
+
+    await tryWrongPassword(1);
+
+    expectNoText(/backup|clear|forget/i);
+  });
+
+  test('returns to Home after two idle minutes', async () => {
+    await openApp();
+    await hold('Setup');
+
+    await waitSeconds(120);
+
+    expectHome();
+  });
+});
+
+describe('the app relocks', () => {
+  test.each([
+    ['on Exit', () => press('Exit')],
+    ['on Back', pressSystemBack],
+    ['whenever Home shows', () => happen(() => router.navigate('/'))],
+    ['after two idle minutes', () => waitSeconds(120)],
+    ['on leaving the app', leaveAndReturn],
+    ['on a restart', (phone) => launch(phone)],
+  ])('%s', async (_, event) => {
+    const phone = await openSettings();
+
+    await event(phone);
+
+    await expectLocked();
+  });
+
+  test('from deep inside the editor', async () => {
+    const phone = await openSettings({ contacts: [mum], lockMode: 'off' });
+    await press('Mum');
+    await press('Move to slot');
+
+    await leaveAndReturn(phone);
+
+    await expectLocked();
+  });
+
+  test('after a picker that never answered', async () => {
+    const phone = await openSettings({ contacts: [mum] });
+    phone.photoPicker.pick = neverAnswers;
+    await press('Mum');
+    await press('From gallery');
+    await waitSeconds(10);
+    await type('Name', 'Mama');
+
+    await leaveAndReturn(phone);
+
+    await expectLocked();
+  });
+});
+
+describe('the app stays unlocked', () => {
+  test('while the caretaker types', async () => {
+    await openSettings();
+    await press('Add to slot 1');
+
+    await waitSeconds(100);
+    await type('Name', 'G');
+    await waitSeconds(100);
+
+    expectText('Add contact');
+  });
+
+  test('behind its own picker', async () => {
+    await openSettings();
+    await press('Add to slot 1');
+
+    await press('From gallery');
+
+    expectText('Add contact');
+  });
+
+  test('behind its own permission dialog', async () => {
+    const phone = await openSettings();
+    phone.permissions.request = async () => {
+      phone.lifecycle.leave();
+      phone.lifecycle.comeBack();
+      return 'granted';
+    };
+
+    await press('Add several people');
+
+    expectText('Who should they call?');
+  });
+});
+
+describe('no caretaker screen is reached', () => {
+  test('by Back after Exit', async () => {
+    const phone = await openSettings();
+    await press('Exit');
+
+    await pressSystemBack(phone);
+
+    expectHome();
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test.each(['/settings', '/share', '/receive', '/contact', '/first-run'])(
+    'by opening %s',
+    async (route) => {
+      await openApp({ contacts: [mum] });
+
+      await happen(() => router.push(route));
+
+      expectHome();
+    },
+  );
+
+  test('by a link from another app', () => {
+    expect(redirectSystemPath({ path: 'simplephone://settings', initial: true })).toBe('/');
+  });
+});
+
+describe('the lockout', () => {
+  test('does not start after four wrong tries', async () => {
+    await openApp();
+    await tryWrongPassword(4);
+
+    await enterPassword(PASSWORD, 'Unlock');
+
+    expectText('Settings');
+  });
+
+  test('counts wrong tries across a restart', async () => {
+    const phone = await openApp();
+    await tryWrongPassword(4);
+
+    await launch(phone);
+    await tryWrongPassword(1);
+
+    expectText('Too many tries. Wait 60 seconds.');
+  });
+
+  test.each([
+    ['goes on after a restart', 0],
+    ['is no longer after the clock is set back', -3600],
+  ])('%s', async (_, clockChange) => {
+    const phone = await openApp();
+    await tryWrongPassword(5);
+    await waitSeconds(20);
+
+    moveClock(clockChange);
+    await launch(phone);
+    await hold('Setup');
+
+    expectText('Too many tries. Wait 38 seconds.');
+  });
+
+  test('holds on a full disk', async () => {
+    const phone = await openApp();
+    phone.storage.isFull = true;
+
+    await tryWrongPassword(5);
+
+    expectText('Too many tries. Wait 60 seconds.');
+  });
+});
+
+test('a changed password replaces the old one', async () => {
+  const phone = await openSettings();
+  await press('Change password');
+  await createPassword('87654321');
+  await launch(phone);
+
+  await unlock();
+  expectText('Wrong password. Try again.');
+
+  await enterPassword('87654321', 'Unlock');
+  expectText('Settings');
+});
