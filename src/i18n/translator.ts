@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules. Forcing it makes the tests use the phone's plurals too.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import { createInstance, type i18n as Translator } from 'i18next';
-import { isolateInSentence } from '../rules/text-direction';
+import { isolateFrom } from '../rules/text-direction';
 import { languages } from './languages';
 
 export type { Translator };
@@ -13,7 +13,7 @@ export function createTranslator(language: string): Translator {
     fallbackLng: false,
     initAsync: false,
     resources: { [language]: { translation: languages[language].load() } },
-    interpolation: { escape: (value) => isolateInSentence(value, translator.dir()) },
+    interpolation: { escape: (value) => isolateFrom(translator.dir(), value) },
   });
   return translator;
 }

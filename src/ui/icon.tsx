@@ -97,7 +97,13 @@ const icons = {
 
 export type IconName = keyof typeof icons;
 
-const POINTING_ICONS: IconName[] = ['arrowFatLeft', 'arrowFatRight', 'caretLeft', 'caretRight'];
+const POINTING_ICONS: IconName[] = [
+  'arrowFatLeft',
+  'arrowFatRight',
+  'caretLeft',
+  'caretRight',
+  'speakerHigh',
+];
 
 interface IconProps {
   name: IconName;

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { isolateFrom } from '../rules/text-direction';
 import { LINE_HEIGHT } from '../rules/text-fit';
 import { useDirection } from './direction';
 import { FONT_FAMILY, textSizes, useTheme, type Ink } from './theme';
@@ -7,7 +8,7 @@ import { FONT_FAMILY, textSizes, useTheme, type Ink } from './theme';
 export const MAX_FONT_SCALE = 2;
 
 export interface TextProps {
-  children: ReactNode;
+  children: string | number;
   size?: number;
   /** How far the system's font size may enlarge this text. */
   maxScale?: number;
@@ -22,6 +23,7 @@ export interface TextProps {
 }
 
 export function Text({
+  children,
   size = textSizes.body,
   maxScale = MAX_FONT_SCALE,
   bold,
@@ -32,11 +34,12 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   const { inks } = useTheme();
+  const direction = useDirection();
   const look: TextStyle = {
     color: color ?? inks[ink],
     fontSize: size,
     lineHeight: size * LINE_HEIGHT,
-    writingDirection: useDirection(),
+    writingDirection: direction,
   };
   return (
     <NativeText
@@ -44,7 +47,9 @@ export function Text({
       textBreakStrategy="simple"
       style={[styles.text, look, bold && styles.bold, centered && styles.centered, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? isolateFrom(direction, children) : children}
+    </NativeText>
   );
 }
 

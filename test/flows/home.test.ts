@@ -65,7 +65,7 @@ describe('pages', () => {
 
     await strokeAcrossTiles(120);
 
-    expectText('Leo');
+    expect(control('Leo')).toBeVisible();
   });
 
   test('an idle phone goes back to the first page', async () => {

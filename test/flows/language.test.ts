@@ -99,6 +99,6 @@ describe('in Arabic', () => {
 
     await press('Grandpa');
 
-    expectText('\u2066(202) 555-0123\u2069');
+    expectText('\u2068(202) 555-0123\u2069');
   });
 });

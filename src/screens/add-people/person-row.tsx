@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { bestNumberOf } from '../../rules/address-book';
 import type { DeviceContact, DeviceNumber } from '../../rules/device-contact';
 import { isAlreadyAdded } from '../../rules/newcomers';
-import { keepLeftToRight } from '../../rules/text-direction';
+import { isolateFrom } from '../../rules/text-direction';
 import { useSetup } from '../../state/hooks';
 import { Card } from '../../ui/card';
 import { useDirection } from '../../ui/direction';
@@ -37,7 +37,7 @@ export function PersonRow({
 
   if (!bestNumber) return <UnavailableRow person={person} reason={t('addressBook.noNumber')} />;
 
-  const shownNumber = keepLeftToRight((pickedNumber ?? bestNumber).text, direction);
+  const shownNumber = (pickedNumber ?? bestNumber).text;
   return (
     <>
       <ChoiceRow
@@ -45,7 +45,11 @@ export function PersonRow({
         leading={<PersonFace person={person} />}
         title={person.name || shownNumber}
         // They can still be ticked, because two people may share a number.
-        detail={isThere ? `${t('addPeople.already')}\n${shownNumber}` : shownNumber}
+        detail={
+          isThere
+            ? `${t('addPeople.already')}\n${isolateFrom(direction, shownNumber)}`
+            : shownNumber
+        }
         checked={pickedNumber !== undefined}
         onPress={() => (pickedNumber ? onUnpick() : onPick(bestNumber))}
       />
@@ -57,7 +61,7 @@ export function PersonRow({
               <ChoiceRow
                 key={index}
                 role="radio"
-                title={keepLeftToRight(number.text, direction)}
+                title={number.text}
                 detail={t(`addressBook.kinds.${number.kind}`)}
                 checked={number === pickedNumber}
                 onPress={() => onPick(number)}

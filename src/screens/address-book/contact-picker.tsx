@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeviceContact } from '../../rules/device-contact';
 import type { PickedPerson } from '../../rules/newcomers';
-import { keepLeftToRight } from '../../rules/text-direction';
-import { useDirection } from '../../ui/direction';
 import { LinkRow } from '../../ui/row';
 import type { WayBack } from '../shared/page';
 import { SearchPage } from '../shared/search-page';
@@ -19,7 +17,6 @@ interface ContactPickerProps {
 /** The Device Contact Picker: one person, and one of their numbers. */
 export function ContactPicker({ back, onPick }: ContactPickerProps): ReactElement {
   const { t } = useTranslation();
-  const direction = useDirection();
   const [query, setQuery] = useState('');
   const { matches, emptiness } = useAddressBook(query);
   const [asking, setAsking] = useState<DeviceContact | null>(null);
@@ -27,12 +24,11 @@ export function ContactPicker({ back, onPick }: ContactPickerProps): ReactElemen
   function renderRow(person: DeviceContact): ReactElement {
     const [number, ...otherNumbers] = person.numbers;
     if (!number) return <UnavailableRow person={person} reason={t('addressBook.noNumber')} />;
-    const shownNumber = keepLeftToRight(number.text, direction);
     return (
       <LinkRow
         leading={<PersonFace person={person} />}
-        title={person.name || shownNumber}
-        detail={shownNumber}
+        title={person.name || number.text}
+        detail={number.text}
         onPress={() => (otherNumbers.length > 0 ? setAsking(person) : onPick({ person, number }))}
       />
     );

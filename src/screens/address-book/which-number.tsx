@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeviceContact } from '../../rules/device-contact';
 import type { PickedPerson } from '../../rules/newcomers';
-import { keepLeftToRight } from '../../rules/text-direction';
 import { Card } from '../../ui/card';
-import { useDirection } from '../../ui/direction';
 import { IconBadge } from '../../ui/marks';
 import { LinkRow } from '../../ui/row';
 import { Page } from '../shared/page';
@@ -17,7 +15,6 @@ interface WhichNumberProps {
 
 export function WhichNumber({ person, onPick, onBack }: WhichNumberProps): ReactElement {
   const { t } = useTranslation();
-  const direction = useDirection();
   return (
     <Page
       title={t('addressBook.whichNumber', { name: person.name })}
@@ -28,7 +25,7 @@ export function WhichNumber({ person, onPick, onBack }: WhichNumberProps): React
           <LinkRow
             key={index}
             leading={<IconBadge icon="phone" />}
-            title={keepLeftToRight(number.text, direction)}
+            title={number.text}
             detail={t(`addressBook.kinds.${number.kind}`)}
             onPress={() => onPick({ person, number })}
           />

@@ -3,9 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { regions } from '../../rules/regions';
 import { foldForSearch } from '../../rules/search';
-import { keepLeftToRight } from '../../rules/text-direction';
 import { useSetup } from '../../state/hooks';
-import { useDirection } from '../../ui/direction';
 import { Note } from '../../ui/message';
 import { ChoiceRow } from '../../ui/row';
 import { DoneFooter } from '../shared/done-footer';
@@ -22,7 +20,6 @@ interface Country {
 
 export function CountryScreen(): ReactElement {
   const { t, i18n } = useTranslation();
-  const direction = useDirection();
   const { defaultRegion } = useSetup().settings;
   const { change, refusal } = useChange();
   const [query, setQuery] = useState('');
@@ -44,7 +41,7 @@ export function CountryScreen(): ReactElement {
         <ChoiceRow
           role="radio"
           title={name}
-          value={keepLeftToRight(prefix, direction)}
+          value={prefix}
           checked={code === defaultRegion}
           onPress={() => change({ type: 'setPreferences', preferences: { defaultRegion: code } })}
         />

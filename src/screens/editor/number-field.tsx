@@ -4,9 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { NumberCause } from '../../rules/phone-number';
 import type { Result } from '../../rules/result';
 import { formatAsDialed } from '../../rules/stored-number';
-import { keepLeftToRight } from '../../rules/text-direction';
 import { useApp, useSetup } from '../../state/hooks';
-import { useDirection } from '../../ui/direction';
 import { Icon } from '../../ui/icon';
 import { Message } from '../../ui/message';
 import { Text } from '../../ui/text';
@@ -26,9 +24,8 @@ export function NumberField({ typed, read, showsError, ref }: NumberFieldProps):
   const { t } = useTranslation();
   const { drafts } = useApp();
   const { defaultRegion } = useSetup().settings;
-  const direction = useDirection();
   const hasError = showsError && !read.ok;
-  const dialed = read.ok && keepLeftToRight(formatAsDialed(read.value, defaultRegion), direction);
+  const dialed = read.ok && formatAsDialed(read.value, defaultRegion);
 
   return (
     <View style={styles.field}>

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Backup } from '../../rules/backup-file';
 import { formatPhoneNumber } from '../../rules/stored-number';
-import { keepLeftToRight } from '../../rules/text-direction';
 import { useSetupIfAny } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { useDirection } from '../../ui/direction';
 import { Face } from '../../ui/face';
 import { useAnnouncement } from '../../ui/feedback';
 import { ROW_PICTURE_SIZE, SosBadge } from '../../ui/marks';
@@ -68,7 +66,6 @@ export function IncomingSetup({
 
 function People({ incoming: { payload, defaultRegion } }: { incoming: Backup }): ReactElement {
   const { t } = useTranslation();
-  const direction = useDirection();
   return (
     <Card>
       {payload.contacts.map(({ s: slotIndex, n: name, p: number }) => (
@@ -78,7 +75,7 @@ function People({ incoming: { payload, defaultRegion } }: { incoming: Backup }):
             <Face name={name} photoUrl={null} colorIndex={slotIndex} size={ROW_PICTURE_SIZE} />
           }
           title={name}
-          detail={keepLeftToRight(formatPhoneNumber(number, defaultRegion), direction)}
+          detail={formatPhoneNumber(number, defaultRegion)}
           value={slotIndex === payload.secondSlot && t('settings.secondPerson')}
           mark={slotIndex === payload.sosSlot && <SosBadge label={t('common.sos')} />}
         />
