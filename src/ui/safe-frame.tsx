@@ -17,9 +17,18 @@ export interface Frame extends Box {
   top: number;
   bottom: number;
   side: number;
+  /** The system's font size setting. */
+  fontScale: number;
 }
 
-const FrameContext = createContext<Frame>({ width: 0, height: 0, top: 0, bottom: 0, side: 0 });
+const FrameContext = createContext<Frame>({
+  width: 0,
+  height: 0,
+  top: 0,
+  bottom: 0,
+  side: 0,
+  fontScale: 1,
+});
 
 export function useFrame(): Frame {
   return use(FrameContext);
@@ -44,13 +53,14 @@ export function SafeFrame({ children }: PropsWithChildren): ReactElement {
   // The window's size is right for the first frame on most phones, but may leave out a system bar.
   const [measured, setMeasured] = useState<Box | null>(null);
   const { width, height } = measured ?? windowSize;
+  const { fontScale } = windowSize;
 
   const frame = useMemo(() => {
     const top = Math.max(insets.top, space.small);
     const bottom = Math.max(insets.bottom, space.small);
     const side = Math.max(insets.left, insets.right);
-    return { width: width - 2 * side, height: height - top - bottom, top, bottom, side };
-  }, [width, height, insets]);
+    return { width: width - 2 * side, height: height - top - bottom, top, bottom, side, fontScale };
+  }, [width, height, insets, fontScale]);
 
   return (
     <View

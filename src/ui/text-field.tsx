@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from './direction';
 import { useFeedback } from './feedback';
-import { MAX_FONT_SCALE } from './text';
 import { FONT_FAMILY, radii, space, targets, useTheme } from './theme';
+
+// A field cannot wrap, so it grows less than other text.
+const MAX_FONT_SCALE = 1.6;
 
 const keyboards = {
   name: { autoCapitalize: 'words' },

@@ -3,9 +3,10 @@ import { Text as NativeText, StyleSheet, type StyleProp, type TextStyle } from '
 import { isolateFrom } from '../rules/text-direction';
 import { LINE_HEIGHT } from '../rules/text-fit';
 import { useDirection } from './direction';
+import { useFrame } from './safe-frame';
 import { FONT_FAMILY, textSizes, useTheme, type Ink } from './theme';
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
 
 export interface TextProps {
   children: string | number;
@@ -35,15 +36,18 @@ export function Text({
 }: TextProps): ReactElement {
   const { inks } = useTheme();
   const direction = useDirection();
+  // On Android, maxFontSizeMultiplier caps the letters but not the line height, so it is not used.
+  const isCapped = useFrame().fontScale > maxScale;
+  const fontSize = isCapped ? size * maxScale : size;
   const look: TextStyle = {
     color: color ?? inks[ink],
-    fontSize: size,
-    lineHeight: size * LINE_HEIGHT,
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT,
     writingDirection: direction,
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      allowFontScaling={!isCapped}
       textBreakStrategy="simple"
       style={[styles.text, look, bold && styles.bold, centered && styles.centered, style]}
       {...rest}

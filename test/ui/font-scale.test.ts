@@ -7,8 +7,8 @@ import { grandpa, mum } from '../support/people';
 const family = { contacts: [mum, grandpa], sosContact: mum };
 
 function drawnSize(text, fontScale) {
-  const { style, maxFontSizeMultiplier } = screen.getByText(text).props;
-  return StyleSheet.flatten(style).fontSize * Math.min(fontScale, maxFontSizeMultiplier);
+  const { style, allowFontScaling } = screen.getByText(text).props;
+  return StyleSheet.flatten(style).fontSize * (allowFontScaling ? fontScale : 1);
 }
 
 describe.each([1, 1.5, 2])('at font scale %d', (fontScale) => {

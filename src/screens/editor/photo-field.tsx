@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Draft } from '../../rules/draft';
 import { TILE_GAP } from '../../rules/grid';
 import { shortenName } from '../../rules/name';
 import { useApp } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/message';
-import { useCallerWidth } from '../../ui/safe-frame';
+import { useCallerWidth, useFrame } from '../../ui/safe-frame';
 import { Text } from '../../ui/text';
 import { space, textSizes } from '../../ui/theme';
 import { Tile } from '../../ui/tile';
@@ -27,7 +27,7 @@ interface PhotoFieldProps {
 export function PhotoField({ draft, photo, isCopying }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { drafts } = useApp();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFrame();
 
   return (
     <>

@@ -45,7 +45,7 @@ export function FamilyPicture(): ReactElement {
         style={[styles.hello, { backgroundColor: surfaces.call.background, borderColor: page }]}
       >
         <Icon name="phone" color={surfaces.call.text} />
-        <Text bold size={20} maxScale={1} color={surfaces.call.text}>
+        <Text bold maxScale={1} color={surfaces.call.text}>
           {t('welcome.hello')}
         </Text>
       </View>
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: -space.large,
     paddingHorizontal: space.medium,
-    paddingVertical: space.small,
+    paddingVertical: 4,
     borderWidth: 4,
     borderRadius: radii.large,
   },

@@ -1,12 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layOutHome } from '../../rules/home-layout';
 import { useApp, useSetup } from '../../state/hooks';
 import { FitText } from '../../ui/fit-text';
 import { Icon } from '../../ui/icon';
-import { useCallerWidth } from '../../ui/safe-frame';
+import { useCallerWidth, useFrame } from '../../ui/safe-frame';
 import { space, textSizes, useTheme } from '../../ui/theme';
 import { useHeightAboveSos } from '../sos/sos-bar';
 import { HomeHeader } from './home-header';
@@ -17,7 +17,7 @@ export function HomeScreen(): ReactElement {
   const setup = useSetup();
   const width = useCallerWidth();
   const height = useHeightAboveSos();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useFrame();
   useFocusEffect(useCallback(() => lock.send({ type: 'LOCK' }), [lock]));
 
   const { headerHeight, messageHeight, screenfuls } = useMemo(

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Contact } from '../../rules/setup';
 import { contactInSlot, range, slotsOfPage } from '../../rules/slots';
 import { widestWordInEm } from '../../rules/text-fit';
@@ -28,8 +28,8 @@ interface SlotGridProps {
 export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElement {
   const { t } = useTranslation();
   const { contacts, settings } = useSetup();
-  const { fontScale } = useWindowDimensions();
-  const roomInEm = (useFrame().width / 2 - WIDTH_AROUND_NAME) / (textSizes.body * fontScale);
+  const { width, fontScale } = useFrame();
+  const roomInEm = (width / 2 - WIDTH_AROUND_NAME) / (textSizes.body * fontScale);
   const wordWidths = contacts.map((contact) => widestWordInEm(contact.name));
   const hasTwoColumns = roomInEm >= Math.max(NARROWEST_LABEL_IN_EM, ...wordWidths);
 
