@@ -1,4 +1,5 @@
 const MAX_EVENTS = 500;
+const EVENTS_SHOWN = 50;
 const LAUNCH_GAP_MS = 5 * 60 * 1000;
 
 export const EVENT_TYPES = [
@@ -88,11 +89,11 @@ export function isLaunchDue({ lastLaunchAt }: ActivitySummary, now: string): boo
   return wasClockSetBack || elapsed >= LAUNCH_GAP_MS;
 }
 
-/** Runs of events that share a day in the phone's time zone. */
-export function groupByDay(events: ActivityEvent[]): ActivityEvent[][] {
+/** The events that the Activity Log shows, in runs that share a day in the phone's time zone. */
+export function latestByDay({ events }: ActivityLog): ActivityEvent[][] {
   const days: ActivityEvent[][] = [];
   let currentDay = '';
-  for (const event of events) {
+  for (const event of events.slice(0, EVENTS_SHOWN)) {
     const day = new Date(event.at).toDateString();
     if (day !== currentDay) days.push([]);
     days[days.length - 1].push(event);

@@ -1,3 +1,4 @@
+import { latestByDay } from '../../src/rules/activity';
 import { logOf } from '../support/phone';
 
 const call = {
@@ -15,4 +16,11 @@ test('the log keeps the most recent 500 events', () => {
 
 test('the "last" times outlive trimming', () => {
   expect(busyLog.summary).toMatchObject({ lastCallAt: call.at, lastCallName: 'Grandpa' });
+});
+
+test('the latest 50 events are shown, newest first', () => {
+  const shown = latestByDay(busyLog).flat();
+
+  expect(shown).toHaveLength(50);
+  expect(shown[0].id).toBe('event 500');
 });

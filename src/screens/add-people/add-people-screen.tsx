@@ -7,11 +7,12 @@ import { addPeople, type AddReport, type Progress } from '../../state/add-people
 import { useApp, useSetup } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { Message } from '../../ui/message';
+import { TextField } from '../../ui/text-field';
 import { WhyNobody } from '../address-book/parts';
 import { useAddressBook } from '../address-book/use-address-book';
 import { openEditor } from '../shared/open-editor';
 import { useBackToSettings } from '../shared/page';
-import { SearchPage } from '../shared/search-page';
+import { ListPage } from '../shared/list-page';
 import { Copying, Report } from './outcome';
 import { PersonRow } from './person-row';
 
@@ -81,13 +82,12 @@ export function AddPeopleScreen(): ReactElement {
   );
 
   return (
-    <SearchPage
+    <ListPage
       title={t('addPeople.title')}
       advice={t('addPeople.advice')}
       back={back}
       footer={footer}
-      search={{ label: t('addressBook.search'), value: query, onChange: setQuery }}
-      items={matches}
+      sections={[{ data: matches }]}
       keyOf={(person) => person.id}
       renderRow={(person) => (
         <PersonRow
@@ -98,7 +98,8 @@ export function AddPeopleScreen(): ReactElement {
         />
       )}
     >
+      <TextField kind="search" label={t('addressBook.search')} value={query} onChange={setQuery} />
       {emptiness && <WhyNobody emptiness={emptiness} />}
-    </SearchPage>
+    </ListPage>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { DeviceContact } from '../../rules/device-contact';
 import type { PickedPerson } from '../../rules/newcomers';
 import { LinkRow } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
 import type { WayBack } from '../shared/page';
-import { SearchPage } from '../shared/search-page';
+import { ListPage } from '../shared/list-page';
 import { PersonFace, UnavailableRow, WhyNobody } from './parts';
 import { useAddressBook } from './use-address-book';
 import { WhichNumber } from './which-number';
@@ -36,15 +37,15 @@ export function ContactPicker({ back, onPick }: ContactPickerProps): ReactElemen
 
   if (asking) return <WhichNumber person={asking} onPick={onPick} onBack={() => setAsking(null)} />;
   return (
-    <SearchPage
+    <ListPage
       title={t('addressBook.title')}
       back={back}
-      search={{ label: t('addressBook.search'), value: query, onChange: setQuery }}
-      items={matches}
+      sections={[{ data: matches }]}
       keyOf={(person) => person.id}
       renderRow={renderRow}
     >
+      <TextField kind="search" label={t('addressBook.search')} value={query} onChange={setQuery} />
       {emptiness && <WhyNobody emptiness={emptiness} />}
-    </SearchPage>
+    </ListPage>
   );
 }

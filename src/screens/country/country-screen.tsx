@@ -6,9 +6,10 @@ import { foldForSearch } from '../../rules/search';
 import { useSetup } from '../../state/hooks';
 import { Note } from '../../ui/message';
 import { ChoiceRow } from '../../ui/row';
+import { TextField } from '../../ui/text-field';
 import { DoneFooter } from '../shared/done-footer';
 import { useBackToSettings } from '../shared/page';
-import { SearchPage } from '../shared/search-page';
+import { ListPage } from '../shared/list-page';
 import { useChange } from '../shared/use-change';
 
 interface Country {
@@ -29,13 +30,12 @@ export function CountryScreen(): ReactElement {
   const matches = countries.filter((country) => country.searchText.includes(wanted));
 
   return (
-    <SearchPage
+    <ListPage
       title={t('country.title')}
       advice={t('country.advice')}
       back={useBackToSettings()}
       footer={<DoneFooter refusal={refusal} />}
-      search={{ label: t('country.search'), value: query, onChange: setQuery }}
-      items={matches}
+      sections={[{ data: matches }]}
       keyOf={(country) => country.code}
       renderRow={({ code, name, prefix }) => (
         <ChoiceRow
@@ -47,8 +47,9 @@ export function CountryScreen(): ReactElement {
         />
       )}
     >
+      <TextField kind="search" label={t('country.search')} value={query} onChange={setQuery} />
       {matches.length === 0 && <Note tone="soft">{t('country.noMatch')}</Note>}
-    </SearchPage>
+    </ListPage>
   );
 }
 

@@ -25,7 +25,7 @@ export function MoveToSlot({ contact, back }: { contact: Contact; back: WayBack 
       back={back}
       footer={refusal && <Message tone="bad">{refusal}</Message>}
     >
-      <SlotGrid labelForEmpty={(slot) => t('editor.moveTo', { slot })} onPress={moveTo} />
+      <SlotGrid emptyLabel="editor.moveTo" onPress={moveTo} />
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PAGES, SLOTS_PER_PAGE } from '../../rules/setup';
 import { useApp, useSetup } from '../../state/hooks';
@@ -14,12 +14,10 @@ import { useChange } from '../shared/use-change';
 export function PeopleSection(): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
+  const edit = useCallback((slotIndex: number) => openEditor(app, slotIndex), [app]);
   return (
     <Section title={t('settings.people')}>
-      <SlotGrid
-        labelForEmpty={(slot) => t('settings.addToSlot', { slot })}
-        onPress={(slotIndex) => openEditor(app, slotIndex)}
-      />
+      <SlotGrid emptyLabel="settings.addToSlot" onPress={edit} />
       <Button
         kind="soft"
         icon="users"

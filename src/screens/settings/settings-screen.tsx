@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useApp, useBackButton } from '../../state/hooks';
@@ -14,7 +14,8 @@ import { SosSection } from './sos-section';
 import { SosWarning } from '../shared/sos-warning';
 import { ThisPhoneSection } from './this-phone-section';
 
-export function SettingsScreen(): ReactElement {
+/** Memoized, because the router draws a screen again whenever another opens over it. */
+export const SettingsScreen = memo(function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { lock } = useApp();
   // Locking is all it takes: the router then removes every caretaker's screen.
@@ -36,7 +37,7 @@ export function SettingsScreen(): ReactElement {
       <AnotherPhoneSection />
     </ScrollingPage>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

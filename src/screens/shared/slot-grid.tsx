@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Contact } from '../../rules/setup';
@@ -19,13 +19,12 @@ const WIDTH_AROUND_NAME = 81;
 const NARROWEST_LABEL_IN_EM = 5;
 
 interface SlotGridProps {
-  /** Slots count from 1 here, as people count them. */
-  labelForEmpty: (slot: number) => string;
+  emptyLabel: 'settings.addToSlot' | 'editor.moveTo';
   onPress: (slotIndex: number) => void;
 }
 
 /** Every slot of every page, laid out as on Home where the names have room. */
-export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElement {
+export function SlotGrid({ emptyLabel, onPress }: SlotGridProps): ReactElement {
   const { t } = useTranslation();
   const { contacts, settings } = useSetup();
   const { width, fontScale } = useFrame();
@@ -35,20 +34,9 @@ export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElemen
 
   function slotAt(slotIndex: number): ReactElement {
     const contact = contactInSlot(contacts, slotIndex);
-    const press = (): void => onPress(slotIndex);
-    return (
-      <View key={slotIndex} style={[styles.cell, { width: hasTwoColumns ? '50%' : '100%' }]}>
-        {contact ? (
-          <FilledSlot
-            contact={contact}
-            isSos={contact.id === settings.sosContactId}
-            onPress={press}
-          />
-        ) : (
-          <EmptySlot label={labelForEmpty(slotIndex + 1)} onPress={press} />
-        )}
-      </View>
-    );
+    const isSos = contact?.id === settings.sosContactId;
+    const slot = { slotIndex, contact, isSos, hasTwoColumns, emptyLabel, onPress };
+    return <Slot key={slotIndex} {...slot} />;
   }
 
   return (
@@ -66,6 +54,29 @@ export function SlotGrid({ labelForEmpty, onPress }: SlotGridProps): ReactElemen
     </>
   );
 }
+
+interface SlotProps extends SlotGridProps {
+  slotIndex: number;
+  contact: Contact | undefined;
+  isSos: boolean;
+  hasTwoColumns: boolean;
+}
+
+/** Saving one contact draws one slot again, not fifty. */
+const Slot = memo(function Slot(props: SlotProps): ReactElement {
+  const { slotIndex, contact, isSos, hasTwoColumns, emptyLabel, onPress } = props;
+  const { t } = useTranslation();
+  const press = (): void => onPress(slotIndex);
+  return (
+    <View style={[styles.cell, { width: hasTwoColumns ? '50%' : '100%' }]}>
+      {contact ? (
+        <FilledSlot contact={contact} isSos={isSos} onPress={press} />
+      ) : (
+        <EmptySlot label={t(emptyLabel, { slot: slotIndex + 1 })} onPress={press} />
+      )}
+    </View>
+  );
+});
 
 interface FilledSlotProps {
   contact: Contact;

@@ -1,26 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { TextField } from '../../ui/text-field';
+import { SectionList, StyleSheet, View, type SectionListRenderItemInfo } from 'react-native';
+import { Heading } from '../../ui/text';
 import { radii, space, useTheme } from '../../ui/theme';
 import { PageFrame, PageHeader, type PageHeaderProps } from './page';
 
-interface SearchPageProps<Item> extends PageHeaderProps {
-  search: { label: string; value: string; onChange: (query: string) => void };
-  items: Item[];
+interface ListPageProps<Item> extends PageHeaderProps {
+  /** Each section is one card of rows. */
+  sections: { title?: string; data: Item[] }[];
   keyOf: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
-  /** Shown between the search box and the list. */
+  /** Shown between the title and the list. */
   children: ReactNode;
   footer?: ReactNode;
 }
 
-/** A page with a search box over a list of any length. Only the rows in view are drawn. */
-export function SearchPage<Item>(props: SearchPageProps<Item>): ReactElement {
-  const { search, items, keyOf, renderRow, children, footer, ...header } = props;
+/** A page with a list of any length. Only the rows in view are drawn. */
+export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
+  const { sections, keyOf, renderRow, children, footer, ...header } = props;
   const { card, line } = useTheme();
 
-  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
-    const ends = [index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow];
+  function renderItem({ item, index, section }: SectionListRenderItemInfo<Item>): ReactElement {
+    const ends = [
+      index === 0 && styles.firstRow,
+      index === section.data.length - 1 && styles.lastRow,
+    ];
     return (
       <View style={[styles.row, ends, { backgroundColor: card, borderColor: line }]}>
         {renderRow(item)}
@@ -30,19 +33,18 @@ export function SearchPage<Item>(props: SearchPageProps<Item>): ReactElement {
 
   return (
     <PageFrame footer={footer}>
-      <FlatList
-        data={items}
+      <SectionList
+        sections={sections}
         keyExtractor={keyOf}
         renderItem={renderItem}
+        renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
+        stickySectionHeadersEnabled={false}
         windowSize={5}
-        // On Android, clipping takes the focus from a search box that is scrolled out of view.
-        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
             <PageHeader {...header} />
-            <TextField kind="search" {...search} />
             {children}
           </View>
         }
@@ -51,9 +53,16 @@ export function SearchPage<Item>(props: SearchPageProps<Item>): ReactElement {
   );
 }
 
+function SectionTitle({ title }: { title?: string }): ReactElement {
+  return (
+    <View style={styles.sectionTitle}>{title !== undefined && <Heading>{title}</Heading>}</View>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.large, paddingBottom: space.small },
-  header: { gap: space.medium, paddingBottom: space.medium },
+  header: { gap: space.medium },
+  sectionTitle: { paddingTop: space.medium, paddingBottom: 4 },
   row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   firstRow: {
     borderTopWidth: 1,
