@@ -30,6 +30,8 @@ export interface Draft extends DraftFields {
   contactId: string | null;
   /** A caretaker's draft is shown only after the password. */
   isCaretakers: boolean;
+  /** The same digits are somebody else's number in another country. */
+  region: string;
 }
 
 export function startDraft(setup: Setup, slotIndex: number, isUnlocked: boolean): Draft {
@@ -39,6 +41,7 @@ export function startDraft(setup: Setup, slotIndex: number, isUnlocked: boolean)
     slotIndex,
     contactId: contact?.id ?? null,
     isCaretakers: isUnlocked || !canChangeSlot(lockMode, contact ? 'filled' : 'empty'),
+    region: defaultRegion,
     name: contact?.name ?? '',
     number: contact ? formatPhoneNumber(contact.phoneE164, defaultRegion) : '',
     photoUri: contact?.photoUri ?? null,
@@ -50,7 +53,8 @@ export function isSameEdit(first: Draft, second: Draft): boolean {
   return (
     first.slotIndex === second.slotIndex &&
     first.contactId === second.contactId &&
-    first.isCaretakers === second.isCaretakers
+    first.isCaretakers === second.isCaretakers &&
+    first.region === second.region
   );
 }
 
@@ -73,6 +77,7 @@ const isDraft = hasFields<Draft>({
   slotIndex: isWholeNumber(0),
   contactId: orNull(isText),
   isCaretakers: isFlag,
+  region: isText,
   name: isText,
   number: isText,
   photoUri: orNull(isText),

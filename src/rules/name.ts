@@ -4,7 +4,7 @@ import { dropInvisibles, hasDigit, hasEmoji, hasLetter, JOINER } from './charact
 import { accept, refuse, type Result } from './result';
 
 /** In characters as a reader counts them: an accented letter or a joined emoji is one. */
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 
 /** The longest emoji takes 15 code units. Anything longer is a pile of marks. */
 const MAX_CHARACTER_UNITS = 16;

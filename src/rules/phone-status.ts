@@ -21,14 +21,3 @@ export const UNKNOWN_STATUS: PhoneStatus = {
   ringerOff: null,
   inCall: null,
 };
-
-export function hasNoLine({ line }: PhoneStatus): boolean {
-  return line === 'no_sim' || line === 'no_telephony';
-}
-
-/** An emergency number can work with no SIM, so a short number is always worth trying. */
-export function canTryCall(number: string, status: PhoneStatus): boolean {
-  const isShortNumber = !number.startsWith('+');
-  if (status.line === 'no_sim') return isShortNumber;
-  return status.line !== 'no_telephony';
-}

@@ -1,4 +1,4 @@
-import { hasNoLine, type PhoneStatus } from './phone-status';
+import type { PhoneStatus } from './phone-status';
 import type { Setup } from './setup';
 import { sosContactOf } from './slots';
 
@@ -30,7 +30,7 @@ export function readinessOf(
   if (setup.contacts.length === 0) problems.push('no_contacts');
   if (!hasSosContact) problems.push('no_sos');
   if (status.callPermission === false) problems.push('call_permission');
-  if (hasNoLine(status)) problems.push('no_sim');
+  if (status.line === 'no_sim' || status.line === 'no_telephony') problems.push('no_sim');
   if (status.flightMode) problems.push('flight_mode');
   if (status.ringerOff) problems.push('sound_off');
   if (hasVoice === false) problems.push('no_voice');

@@ -2,7 +2,7 @@ import { readPayloadJson, writePayloadJson } from './payload-json';
 import { accept, refuse, type Result } from './result';
 import { SLOTS_PER_PAGE, type TransferPayload } from './setup';
 
-export const MAX_CODE_LENGTH = 2000;
+const MAX_CODE_LENGTH = 2000;
 
 /** The bytes that the largest QR code holds at each level of error correction. */
 const QR_CAPACITY = { M: 2331, L: 2953 };

@@ -1,6 +1,6 @@
 import { MAX_PAGES, SLOTS_PER_PAGE, type Contact, type Setup } from './setup';
 
-export const MAX_CONTACTS = MAX_PAGES * SLOTS_PER_PAGE;
+const MAX_CONTACTS = MAX_PAGES * SLOTS_PER_PAGE;
 
 export function range(start: number, length: number): number[] {
   return Array.from({ length }, (_, offset) => start + offset);

@@ -14,7 +14,7 @@ import { DraftStore } from './draft-store';
 import { lockMachine, type LockActor } from './lock-machine';
 import { PhoneWatch } from './phone-watch';
 import { PhotoLibrary } from './photo-library';
-import { presenceMachine, runErrand, type PresenceActor } from './presence-machine';
+import { presenceMachine, type PresenceActor } from './presence-machine';
 import { SetupStore } from './setup-store';
 import { keepFollowUpThroughRestart } from './sos-follow-up';
 import { sosMachine, type SosActor } from './sos-machine';
@@ -57,9 +57,11 @@ export class App {
     this.presence = createActor(presenceMachine, {
       input: { onGone: () => this.onGone() },
     }).start();
-    this.drafts = new DraftStore(device, setupStore, this.photos, this.presence);
+    this.drafts = new DraftStore(device, setupStore, this.photos, (errand) =>
+      this.runErrand(errand),
+    );
 
-    keepFollowUpThroughRestart(this.sos, { activity, setupStore, storage });
+    keepFollowUpThroughRestart(this.sos, storage, setupStore.setup?.contacts ?? []);
     setupStore.state.subscribe(() => this.followLanguage());
     bestEffort(() => lifecycle.onLeave(() => this.onLeave()));
     bestEffort(() => lifecycle.onReturn(() => this.onReturn()));
@@ -77,9 +79,20 @@ export class App {
     this.sos.send({ type: 'START', contact });
   }
 
+  /** Opens a picker or a dialog of the system, without that counting as leaving the app. */
+  async runErrand<Value>(errand: () => Promise<Value>): Promise<Value> {
+    if (!this.sos.getSnapshot().matches('idle')) throw new Error('Nothing may open over SOS');
+    this.presence.send({ type: 'ERRAND_STARTED' });
+    try {
+      return await errand();
+    } finally {
+      this.presence.send({ type: 'ERRAND_ENDED' });
+    }
+  }
+
   async askPermission(permission: Permission): Promise<PermissionAnswer> {
     try {
-      return await runErrand(this.presence, () => this.device.permissions.request(permission));
+      return await this.runErrand(() => this.device.permissions.request(permission));
     } catch {
       return 'blocked';
     } finally {
@@ -124,6 +137,7 @@ export class App {
   private onReturn(): void {
     // A press can reach the app just after it was left.
     this.cancelPendingCalls();
+    this.presence.send({ type: 'RETURNED' });
     this.followLanguage();
     this.activity.recordLaunch();
     this.phoneWatch.start();

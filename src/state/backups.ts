@@ -9,7 +9,6 @@ import { refuse, type Result } from '../rules/result';
 import { payloadOf } from '../rules/transfer';
 import type { App } from './app';
 import { withDeadline } from '../device/best-effort';
-import { runErrand } from './presence-machine';
 import { present } from './present';
 
 export type OpenCause = BackupCause | 'unreadable';
@@ -20,17 +19,17 @@ export async function saveBackup(app: App, destination: BackupDestination): Prom
   const { backupFiles } = app.device;
   const bytes = await packSetup(app);
   if (destination === 'share_sheet') {
-    await runErrand(app.presence, () => backupFiles.share(fileName(), bytes));
+    await app.runErrand(() => backupFiles.share(fileName(), bytes));
     return false;
   }
-  const outcome = await runErrand(app.presence, () => backupFiles.saveToFolder(fileName(), bytes));
+  const outcome = await app.runErrand(() => backupFiles.saveToFolder(fileName(), bytes));
   return outcome === 'saved';
 }
 
 /** Null when no file was chosen. */
 export async function openBackup(app: App): Promise<Result<Backup, OpenCause> | null> {
   try {
-    const file = await runErrand(app.presence, () => app.device.backupFiles.pick());
+    const file = await app.runErrand(() => app.device.backupFiles.pick());
     if (file === null) return null;
     if (file.size > MAX_BACKUP_BYTES) return refuse('too_large');
     return readBackupFile(await withDeadline(file.read()));

@@ -27,7 +27,8 @@ type CallEvent = { type: 'CHOOSE'; contact: Contact } | { type: 'CALL' } | { typ
 export const callMachine = setup({
   types: { context: {} as Context, events: {} as CallEvent, input: {} as Services },
   guards: {
-    hasNoLine: ({ context }) => !context.calls.canTry(present(context.contact)),
+    hasNoLine: ({ context }) => !context.calls.hasLineFor(present(context.contact)),
+    isInCall: ({ context }) => context.calls.isInCall(),
     isVoiceConfirmOn: ({ context }) => context.speech.isVoiceConfirmOn(),
     needsAnotherPress: ({ context }) => context.calls.needsAnotherPress(present(context.contact)),
   },
@@ -38,6 +39,7 @@ export const callMachine = setup({
     sayHintOnce: ({ context: { speech, translator, wasHintGiven } }) => {
       if (!wasHintGiven) speech.say(translator.t('call.pressDial'));
     },
+    returnToCall: ({ context }) => context.calls.returnToCall(),
     stopSpeaking: ({ context }) => context.speech.stop(),
   },
   actors: {
@@ -73,6 +75,8 @@ export const callMachine = setup({
     },
     confirmed: {
       always: [
+        // Someone who pressed Home during a call tries to get back to it this way.
+        { guard: 'isInCall', target: 'cancelled', actions: 'returnToCall' },
         { guard: 'hasNoLine', target: 'noLine' },
         { guard: 'isVoiceConfirmOn', target: 'announcing' },
         { target: 'announced' },
@@ -109,9 +113,14 @@ export const callMachine = setup({
         src: 'dial',
         input: ({ context }) => context,
         onDone: [
-          { guard: ({ event }) => event.output === 'dialed', target: 'idle' },
           { guard: ({ event }) => event.output === 'refused', target: 'failed' },
-          { target: 'idle', actions: 'sayHintOnce' },
+          { guard: ({ event }) => event.output === 'no_line', target: 'noLine' },
+          {
+            guard: ({ event }) => event.output === 'dialer_opened',
+            target: 'idle',
+            actions: 'sayHintOnce',
+          },
+          { target: 'idle' },
         ],
       },
       on: { CANCEL: 'idle' },

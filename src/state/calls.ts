@@ -1,5 +1,5 @@
-import type { Dialer, DialResult } from '../device/dialer';
-import { canTryCall } from '../rules/phone-status';
+import type { Dialer } from '../device/dialer';
+import { hasLineFor, outcomeToLog, resultOfDialing, type CallResult } from '../rules/call-result';
 import type { Contact } from '../rules/setup';
 import { numberToDial } from '../rules/stored-number';
 import type { ActivityStore } from './activity-store';
@@ -19,8 +19,12 @@ export class Calls {
     private readonly phoneWatch: PhoneWatch,
   ) {}
 
-  canTry(contact: Contact): boolean {
-    return canTryCall(contact.phoneE164, this.phoneWatch.readStatus());
+  isInCall(): boolean {
+    return this.phoneWatch.readStatus().inCall ?? false;
+  }
+
+  hasLineFor(contact: Contact): boolean {
+    return hasLineFor(contact.phoneE164, this.phoneWatch.readStatus());
   }
 
   isEmergencyNumber(contact: Contact): boolean {
@@ -31,16 +35,17 @@ export class Calls {
     return bestEffort(() => this.dialer.needsAnotherPress(this.numberOf(contact))) ?? false;
   }
 
-  async placeCall(contact: Contact): Promise<DialResult> {
+  async placeCall(contact: Contact): Promise<CallResult> {
     const result = await this.dial(contact, { speaker: false });
-    if (result !== 'refused') this.activity.record('call', contact, result);
+    const outcome = outcomeToLog(result);
+    if (outcome) this.activity.record('call', contact, outcome);
     return result;
   }
 
-  async placeSosCall(contact: Contact): Promise<DialResult> {
+  async placeSosCall(contact: Contact): Promise<CallResult> {
     const result = await this.dial(contact, { speaker: true });
-    if (result === 'refused') this.activity.record('sos_failed', contact);
-    else this.activity.record('sos_call', contact, result);
+    const outcome = outcomeToLog(result);
+    this.activity.record(outcome ? 'sos_call' : 'sos_failed', contact, outcome);
     return result;
   }
 
@@ -48,9 +53,11 @@ export class Calls {
     bestEffort(() => this.dialer.returnToCall());
   }
 
-  private async dial(contact: Contact, options: { speaker: boolean }): Promise<DialResult> {
+  private async dial(contact: Contact, options: { speaker: boolean }): Promise<CallResult> {
     try {
-      return await this.dialer.dial(this.numberOf(contact), options);
+      const answer = await this.dialer.dial(this.numberOf(contact), options);
+      if (answer !== 'dialed') return answer;
+      return resultOfDialing(contact.phoneE164, this.phoneWatch.readStatus());
     } catch {
       return 'refused';
     }

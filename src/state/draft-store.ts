@@ -11,7 +11,6 @@ import {
 } from '../rules/draft';
 import { bestEffort, withDeadline } from '../device/best-effort';
 import type { PhotoLibrary } from './photo-library';
-import { runErrand, type PresenceActor } from './presence-machine';
 import { present } from './present';
 import type { SetupStore } from './setup-store';
 
@@ -30,7 +29,7 @@ export class DraftStore {
     private readonly device: Device,
     private readonly setupStore: SetupStore,
     private readonly photos: PhotoLibrary,
-    private readonly presence: PresenceActor,
+    private readonly runErrand: <Value>(errand: () => Promise<Value>) => Promise<Value>,
   ) {}
 
   get draft(): Draft | null {
@@ -59,7 +58,7 @@ export class DraftStore {
     // Android may kill the app while the camera is open.
     bestEffort(() => storage.write(KEY, writeStoredDraft(draft)));
     try {
-      await this.adoptPhoto(runErrand(this.presence, () => photoPicker.pick(source)));
+      await this.adoptPhoto(this.runErrand(() => photoPicker.pick(source)));
     } finally {
       bestEffort(() => storage.remove(KEY));
     }

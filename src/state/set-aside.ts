@@ -6,9 +6,7 @@ function asideKey(key: string, copy: number): string {
 
 /** Moves an unreadable document to a key of its own. If that throws, the document stays put. */
 export function setAside(storage: Storage, key: string): void {
-  const text = storage.read(key);
-  if (text === null) return;
-
+  const text = storage.read(key) ?? '';
   let copy = 1;
   while (storage.read(asideKey(key, copy)) !== null) copy += 1;
   storage.write(asideKey(key, copy), text);

@@ -18,6 +18,9 @@ import { hasSetAside, setAside } from './set-aside';
 
 const KEY = 'setup';
 
+// A badly damaged file can read as empty. This mark tells that from a new install.
+const MARK_KEY = 'was-set-up';
+
 export type Refusal = ChangeCause | 'locked' | 'not_saved';
 export type Saved = Result<Setup, Refusal>;
 
@@ -63,7 +66,10 @@ export class SetupStore {
     const { setup, unreadable } = this.state.getState();
     const isFirstRun = setup === null && unreadable === null;
     if (!isFirstRun && !this.owner.isUnlocked()) return refuse('locked');
-    return this.commit(setupFrom(plan, this.stamp()));
+
+    const saved = this.commit(setupFrom(plan, this.stamp()));
+    if (saved.ok) bestEffort(() => this.device.storage.write(MARK_KEY, 'yes'));
+    return saved;
   }
 
   /** A failure is not reported, because the lock machine holds the block in memory too. */
@@ -76,7 +82,10 @@ export class SetupStore {
     if (this.setup) return refuse('locked');
     try {
       // Storage that failed at the start may work now, and then the setup is not lost at all.
-      if (this.load().unreadable) setAside(this.device.storage, KEY);
+      if (this.load().unreadable) {
+        setAside(this.device.storage, KEY);
+        this.device.storage.remove(MARK_KEY);
+      }
     } catch {
       return refuse('not_saved');
     }
@@ -89,11 +98,12 @@ export class SetupStore {
   }
 
   private load(): SetupState {
-    const text = bestEffort(() => this.device.storage.read(KEY));
-    if (text === undefined) return { setup: null, unreadable: 'damaged' };
-    if (text === null) return { setup: null, unreadable: null };
+    const { storage } = this.device;
+    const text = bestEffort(() => storage.read(KEY));
+    const isNewInstall = text === null && !bestEffort(() => storage.read(MARK_KEY));
+    if (isNewInstall) return { setup: null, unreadable: null };
 
-    const stored = readStoredSetup(text);
+    const stored = readStoredSetup(text ?? '');
     if (!stored.ok) return { setup: null, unreadable: stored.cause };
     return { setup: stored.value, unreadable: null };
   }

@@ -1,7 +1,7 @@
 import { assertEvent, assign, fromCallback, fromPromise, setup, type ActorRefFrom } from 'xstate';
-import type { DialResult } from '../device/dialer';
 import type { Display, Haptics } from '../device/feedback';
 import type { Translator } from '../i18n/translator';
+import type { CallResult } from '../rules/call-result';
 import type { Contact } from '../rules/setup';
 import type { ActivityStore } from './activity-store';
 import { bestEffort } from '../device/best-effort';
@@ -27,7 +27,7 @@ interface Services {
 }
 
 export interface SosAttempt {
-  result: DialResult;
+  result: CallResult;
   at: string;
 }
 
@@ -46,7 +46,7 @@ type SosEvent =
   | { type: 'DISMISS' }
   | { type: 'RESTORE'; contact: Contact; attempt: SosAttempt };
 
-function attemptNow(result: DialResult): SosAttempt {
+function attemptNow(result: CallResult): SosAttempt {
   return { result, at: new Date().toISOString() };
 }
 
@@ -66,6 +66,7 @@ export const sosMachine = setup({
         isPractice: event.type === 'PRACTICE',
         needsAnotherPress: context.calls.needsAnotherPress(event.contact),
         secondsLeft: COUNTDOWN_SECONDS,
+        attempt: null,
       };
     }),
     countDown: assign({ secondsLeft: ({ context }) => context.secondsLeft - 1 }),
@@ -84,6 +85,8 @@ export const sosMachine = setup({
     },
     sayAnySurprise: ({ context: { speech, translator, attempt, needsAnotherPress } }) => {
       const { result } = present(attempt);
+      if (result === 'no_line') speech.say(translator.t('call.noLine'));
+      if (result === 'flight_mode') speech.say(translator.t('notices.flight_mode.title'));
       if (result === 'refused') speech.say(translator.t('call.failed'));
       if (result === 'dialer_opened' && !needsAnotherPress)
         speech.say(translator.t('call.pressDial'));
@@ -160,9 +163,7 @@ export const sosMachine = setup({
           actions: assign({ attempt: ({ event }) => attemptNow(event.output) }),
         },
       },
-      after: {
-        [DIALER_PATIENCE_MS]: { target: 'askingIfHelped', actions: assign({ attempt: null }) },
-      },
+      after: { [DIALER_PATIENCE_MS]: 'askingIfHelped' },
     },
     handingOver: {
       entry: 'sayAnySurprise',

@@ -1,6 +1,6 @@
 import type { Device } from '../device/device';
 import type { Translator } from '../i18n/translator';
-import { bestEffort } from '../device/best-effort';
+import { bestEffort, withDeadline } from '../device/best-effort';
 import type { SetupStore } from './setup-store';
 
 /** Gives words to the screen reader or to the app's voice, never to both. Nothing here throws. */
@@ -15,12 +15,12 @@ export class Speech {
     return this.setupStore.setup?.settings.voiceConfirm ?? false;
   }
 
-  /** Null when the phone cannot tell. */
-  async hasVoiceFor(language: string): Promise<boolean | null> {
+  /** An engine that fails or stays silent is as good as none. */
+  async hasVoiceFor(language: string): Promise<boolean> {
     try {
-      return await this.device.voice.canSpeak(language);
+      return await withDeadline(this.device.voice.canSpeak(language));
     } catch {
-      return null;
+      return false;
     }
   }
 

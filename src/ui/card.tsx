@@ -18,7 +18,7 @@ export function Card({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: useTheme().line }]} />;
 }
 

@@ -11,8 +11,17 @@ interface TapGuardProps {
 
 /** Swallows the second tap of a shaky hand, which lands on whatever has just appeared. */
 export function TapGuard({ showing, style, children }: TapGuardProps): ReactElement {
-  const [settled, setSettled] = useState<string | null>(null);
+  const isSettled = useIsSettled(showing);
+  return (
+    <View collapsable={false} style={[styles.fill, style, !isSettled && styles.guarding]}>
+      {children}
+    </View>
+  );
+}
 
+/** False for as long as a tap could still be meant for what was shown before. */
+export function useIsSettled(showing: string): boolean {
+  const [settled, setSettled] = useState<string | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(showing), SECOND_TAP_MS);
     return () => {
@@ -20,12 +29,7 @@ export function TapGuard({ showing, style, children }: TapGuardProps): ReactElem
       setSettled(null);
     };
   }, [showing]);
-
-  return (
-    <View collapsable={false} style={[styles.fill, style, settled !== showing && styles.guarding]}>
-      {children}
-    </View>
-  );
+  return settled === showing;
 }
 
 const styles = StyleSheet.create({

@@ -59,3 +59,7 @@ test('only an emergency number goes without another press', () => {
   expect(dialer.needsAnotherPress(mum)).toBe(true);
   expect(dialer.needsAnotherPress('112')).toBe(false);
 });
+
+test('an emergency number counts as dialed, because iOS does not ask', async () => {
+  expect(await setUp().dialer.dial('112')).toBe('dialed');
+});

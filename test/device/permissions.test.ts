@@ -2,7 +2,7 @@ import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-i
 import { PermissionsAndroid } from 'react-native';
 
 import { permissions } from '../../src/device/real/permissions';
-import { runOnIphone } from './fake-platform';
+import { runOnAndroid, runOnIphone } from './fake-platform';
 
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-speech-recognition', () => ({}));
@@ -59,4 +59,12 @@ test.each([
   cameraDialog.mockResolvedValue(response);
 
   expect(await permissions.request('camera')).toBe(answer);
+});
+
+test('up to Android 9, the camera is denied while storage is', async () => {
+  runOnAndroid({ apiLevel: 28 });
+  cameraPermission.mockResolvedValue({ granted: true });
+  jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+
+  expect(await permissions.request('camera')).toBe('denied');
 });

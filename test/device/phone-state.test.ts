@@ -1,5 +1,5 @@
 import type { AndroidPhone } from '../../modules/simple-phone';
-import { AndroidPhoneState } from '../../src/device/real/phone-state';
+import { AndroidPhoneState, IosPhoneState } from '../../src/device/real/phone-state';
 import { fail, fakeAndroidPhone, SimState } from './fake-android-phone';
 
 function read(differences: Partial<AndroidPhone>) {
@@ -45,4 +45,15 @@ test('a question that the phone refuses does not cost the other answers', () => 
     ringerOff: false,
     inCall: null,
   });
+});
+
+test.each([
+  [false, 'no_telephony'],
+  [true, null],
+])('when iOS answers %s about tel: links, the line is %s', async (canOpen, line) => {
+  const state = new IosPhoneState({ canOpenURL: async () => canOpen });
+
+  await new Promise(setImmediate);
+
+  expect(state.read().line).toBe(line);
 });

@@ -14,7 +14,7 @@ import {
   waitSeconds,
 } from '../support/app';
 import { ambulance, dad, mum } from '../support/people';
-import { neverAnswers, phoneWith, storedSetup, throws } from '../support/phone';
+import { neverAnswers, phoneWith, storedLog, storedSetup, throws } from '../support/phone';
 
 const family = { contacts: [mum, dad], sosContact: mum, secondContact: dad };
 
@@ -121,13 +121,37 @@ test('it does not claim a call when only the dialer opened', async () => {
   expectText('The dialer opened for Ambulance at 10:42 AM');
 });
 
-test('it does not claim a call on a phone with no SIM', async () => {
-  const phone = phoneWith(family);
-  phone.phoneState.line = 'no_sim';
+describe.each([
+  [{ line: 'no_sim' }, 'This phone cannot make calls.'],
+  [{ flightMode: true }, 'Flight mode is on'],
+])('on a phone with %j', (state, words) => {
+  async function finishSosThere() {
+    const phone = phoneWith(family);
+    Object.assign(phone.phoneState, state);
+    return finishSos(phone);
+  }
 
-  await finishSos(phone);
+  test('it shows and says what is wrong', async () => {
+    const phone = await finishSosThere();
 
-  expectText('This phone cannot make calls.');
+    expectText(words);
+    expect(phone.voice.spoken).toContain(words);
+  });
+
+  test('the log claims no placed call', async () => {
+    const phone = await finishSosThere();
+
+    expect(storedLog(phone).events.map(({ outcome }) => outcome)).not.toContain('dialed');
+  });
+});
+
+test('it names the day once the call was not today', async () => {
+  await finishSos();
+
+  moveClock(24 * 3600);
+  await waitSeconds(1);
+
+  expectText('You called Mum at 10:42 AM (Yesterday)');
 });
 
 test.each([

@@ -118,6 +118,16 @@ describe('Call', () => {
     expect(phone.voice.spoken).toEqual([]);
   });
 
+  test('during another call leads back to that call', async () => {
+    const phone = await openCallConfirm();
+    phone.phoneState.inCall = true;
+
+    await press('Call');
+    await waitSeconds(10);
+
+    expect(phone.dialer).toMatchObject({ calls: [], returnsToCall: 1 });
+  });
+
   test('dials a toll-free number without the country code', async () => {
     const phone = await openApp({ contacts: [contact('Helpline', '+18005550199', 0)] });
 

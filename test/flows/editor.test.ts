@@ -20,6 +20,13 @@ async function fillNewContact(name, number, settings = {}) {
   return phone;
 }
 
+async function chooseCountry(name) {
+  await press('Country');
+  await type('Search countries', name.toLowerCase());
+  await press(name);
+  await press('Done');
+}
+
 describe('saving', () => {
   test('stores a tidy name and an E.164 number', async () => {
     const phone = await fillNewContact('  Uncle   Tom ', '(202) 555-0123');
@@ -62,10 +69,7 @@ test('the editor shows the number as it will be dialed', async () => {
 
 test('numbers are read in the country that the caretaker chose', async () => {
   await openSettings();
-  await press('Country');
-  await type('Search countries', 'germ');
-  await press('Germany');
-  await press('Done');
+  await chooseCountry('Germany');
 
   await press('Add to slot 1');
   await type('Phone number', '030 23125 123');
@@ -128,6 +132,20 @@ describe('typed text', () => {
     await press('Add to slot 1');
 
     expect(control('Name')).toHaveDisplayValue('');
+  });
+
+  test('is not read again as a number of another country', async () => {
+    const gran = contact('Gran', '+12079460123', 0);
+    const phone = await openSettings({ contacts: [gran] });
+    await press('Gran');
+    await leaveAndReturn(phone);
+    await unlock();
+    await chooseCountry('United Kingdom');
+
+    await press('Gran');
+    await press('Save');
+
+    expect(storedSetup(phone).contacts[0].phoneE164).toBe(gran.phoneE164);
   });
 
   test('comes back after the caretaker left the app to look a number up', async () => {

@@ -120,6 +120,16 @@ describe('the header', () => {
     expectNoText('Tuesday');
   });
 
+  test('keeps the way back to a call when the gear is tapped', async () => {
+    const phone = await openApp({ contacts: [mum] });
+    phone.phoneState.inCall = true;
+    await leaveAndReturn(phone);
+
+    await press('Setup');
+
+    expect(control('Back to call')).toBeVisible();
+  });
+
   test('leads back to a call in progress', async () => {
     const phone = await openApp({ contacts: [mum] });
     phone.phoneState.inCall = true;

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { redirectSystemPath } from '../../src/app/+native-intent';
 import {
@@ -15,6 +16,7 @@ import {
   openSettings,
   press,
   pressSystemBack,
+  screen,
   type,
   unlock,
   waitSeconds,
@@ -111,6 +113,32 @@ describe('the app relocks', () => {
     await expectLocked();
   });
 
+  test.each([
+    ['answers', async () => null],
+    [
+      'is left open',
+      (phone) => {
+        phone.lifecycle.comeBack();
+        return neverAnswers();
+      },
+    ],
+  ])(
+    'after hours behind a picker that then %s, while Android paused the timers',
+    async (_, end) => {
+      const phone = await openSettings({ contacts: [mum] });
+      phone.photoPicker.pick = () => {
+        phone.lifecycle.leave();
+        moveClock(3 * 3600);
+        return end(phone);
+      };
+      await press('Mum');
+
+      await press('From gallery');
+
+      await expectLocked();
+    },
+  );
+
   test('after a picker that never answered', async () => {
     const phone = await openSettings({ contacts: [mum] });
     phone.photoPicker.pick = neverAnswers;
@@ -135,6 +163,16 @@ describe('the app stays unlocked', () => {
     await waitSeconds(100);
 
     expectText('Add contact');
+  });
+
+  test('while the caretaker scrolls', async () => {
+    await openSettings();
+
+    await waitSeconds(100);
+    fireEvent(screen.getByText('People'), 'touchStart', { nativeEvent: { touches: ['finger'] } });
+    await waitSeconds(100);
+
+    expectText('People');
   });
 
   test('behind its own picker', async () => {

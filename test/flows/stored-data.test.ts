@@ -141,3 +141,14 @@ test('a setup that could not be read only for a moment is not set aside', async 
 
   expect(control('Mum')).toBeVisible();
 });
+
+test('a setup that has vanished is not taken for a new install', async () => {
+  const phone = await launch(new FakePhone());
+  await press('Set up this phone');
+  await createPassword('1234');
+
+  phone.storage.remove('setup');
+  await launch(phone);
+
+  expectText(/It is damaged/);
+});

@@ -1,15 +1,24 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readStoredSetup } from '../../src/rules/stored-setup';
 import { anyStory, play } from './story';
 import { PASSWORD } from '../support/phone';
 
 const INTERRUPTIONS = ['pressCancel', 'leave', 'restart'];
 
+// Every property gets the same stories, so each is played once.
+const histories = new Map();
+
+function historyOf(story) {
+  const key = fc.stringify(story);
+  if (!histories.has(key)) histories.set(key, play(story));
+  return histories.get(key);
+}
+
 /** Checks each entry of the given kinds in 1,000 stories, with all that came before and after it. */
 async function forEvery(kinds, check) {
   let checked = 0;
   const property = fc.asyncProperty(anyStory, async (story) => {
-    const history = await play(story);
+    const history = await historyOf(story);
     history.forEach((entry, index) => {
       if (!kinds.includes(entry.what)) return;
       check(entry, history.slice(0, index), history.slice(index + 1));

@@ -1,8 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { hashPassword } from '../../src/rules/password';
 import { EMPTY_PAYLOAD } from '../../src/rules/transfer';
 import { App } from '../../src/state/app';
-import { enterPassword, moveClock } from '../support/app';
 import { grandpa, mum } from '../support/people';
 import { neverAnswers, PASSWORD, phoneWith, throws } from '../support/phone';
 

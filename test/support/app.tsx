@@ -1,5 +1,6 @@
 import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { useState } from 'react';
 import { Dimensions } from 'react-native';
 import { AppFrame } from '../../src/screens/frame/app-frame';
 import { App } from '../../src/state/app';
@@ -31,8 +32,12 @@ export async function killApp() {
 /** Starts the app on the phone, after killing any that runs. */
 export async function launch(phone) {
   await killApp();
-  const app = new App(phone);
-  renderRouter('src/app', { wrapper: ({ children }) => <AppFrame app={app}>{children}</AppFrame> });
+  // The app is made inside, because renderRouter drops every timer that was set before it.
+  function Frame({ children }) {
+    const [app] = useState(() => new App(phone));
+    return <AppFrame app={app}>{children}</AppFrame>;
+  }
+  renderRouter('src/app', { wrapper: Frame });
   await waitSeconds(0);
   return phone;
 }

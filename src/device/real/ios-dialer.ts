@@ -5,7 +5,7 @@ import { type LinkOpener, telLink } from './tel-link';
 /** iOS refuses a link at once. A longer silence means that its prompt is waiting for the caller. */
 const REFUSAL_LIMIT_MS = 1000;
 
-/** iOS never tells whether a call was placed, and lets no app choose the speaker. */
+/** iOS never tells whether its prompt was accepted, and lets no app choose the speaker. */
 export class IosDialer implements Dialer {
   constructor(private readonly links: LinkOpener) {}
 
@@ -31,7 +31,7 @@ export class IosDialer implements Dialer {
   private async offerCall(number: string): Promise<DialResult> {
     try {
       await this.links.openURL(telLink(number));
-      return 'dialer_opened';
+      return this.needsAnotherPress(number) ? 'dialer_opened' : 'dialed';
     } catch {
       // Cancel on the prompt fails with the same error as a device that cannot call.
       const wasCancelled = await this.canCall(number);

@@ -5,9 +5,11 @@ import {
 } from 'expo-contacts';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type PermissionStatus } from 'react-native';
 
 import type { PermissionAnswer, Permissions } from '../permissions';
+
+const ANDROID_10 = 29;
 
 export const permissions: Permissions = {
   async request(permission) {
@@ -16,7 +18,7 @@ export const permissions: Permissions = {
         // iOS has no such permission: it asks before each call.
         return Platform.OS === 'android' ? requestAndroidCalls() : 'granted';
       case 'camera':
-        return requestIfNeeded(getCameraPermissionsAsync, requestCameraPermissionsAsync);
+        return requestCamera();
       case 'contacts':
         return requestIfNeeded(getContactsPermissionsAsync, requestContactsPermissionsAsync);
       case 'microphone':
@@ -32,7 +34,20 @@ export const permissions: Permissions = {
 async function requestAndroidCalls(): Promise<PermissionAnswer> {
   const { CALL_PHONE, READ_PHONE_STATE } = PermissionsAndroid.PERMISSIONS;
   const answers = await PermissionsAndroid.requestMultiple([CALL_PHONE, READ_PHONE_STATE]);
-  const answer = answers[CALL_PHONE];
+  return fromAndroid(answers[CALL_PHONE]);
+}
+
+/** Up to Android 9, the picker opens the camera only if it may also write to storage. */
+async function requestCamera(): Promise<PermissionAnswer> {
+  const answer = await requestIfNeeded(getCameraPermissionsAsync, requestCameraPermissionsAsync);
+  const needsStorage = Platform.OS === 'android' && Platform.Version < ANDROID_10;
+  if (answer !== 'granted' || !needsStorage) return answer;
+
+  const { WRITE_EXTERNAL_STORAGE } = PermissionsAndroid.PERMISSIONS;
+  return fromAndroid(await PermissionsAndroid.request(WRITE_EXTERNAL_STORAGE));
+}
+
+function fromAndroid(answer: PermissionStatus): PermissionAnswer {
   return answer === 'never_ask_again' ? 'blocked' : answer;
 }
 

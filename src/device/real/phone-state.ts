@@ -2,6 +2,7 @@ import type { AndroidPhone } from '../../../modules/simple-phone';
 import { UNKNOWN_STATUS, type PhoneStatus } from '../../rules/phone-status';
 import type { PhoneState } from '../phone-state';
 import { bestEffort } from '../best-effort';
+import { telLink, type LinkOpener } from './tel-link';
 
 const SIM_STATE_ABSENT = 1;
 const SIM_STATE_READY = 5;
@@ -33,4 +34,17 @@ export class AndroidPhoneState implements PhoneState {
   }
 }
 
-export const iosPhoneState: PhoneState = { read: () => UNKNOWN_STATUS };
+/** All that iOS tells is whether the device can open a `tel:` link, which never changes. */
+export class IosPhoneState implements PhoneState {
+  private status = UNKNOWN_STATUS;
+
+  constructor(links: LinkOpener) {
+    links.canOpenURL(telLink('0')).then((canCall) => {
+      if (!canCall) this.status = { ...UNKNOWN_STATUS, line: 'no_telephony' };
+    }, console.warn);
+  }
+
+  read(): PhoneStatus {
+    return this.status;
+  }
+}

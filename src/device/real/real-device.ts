@@ -15,7 +15,7 @@ import { IosDialer } from './ios-dialer';
 import { lifecycle } from './lifecycle';
 import { RealLocale } from './locale';
 import { permissions } from './permissions';
-import { AndroidPhoneState, iosPhoneState } from './phone-state';
+import { AndroidPhoneState, IosPhoneState } from './phone-state';
 import { photoFiles } from './photo-files';
 import { photoPicker } from './photo-picker';
 import { CameraScanner } from './scanner';
@@ -64,7 +64,7 @@ function iosDevice(): Device {
     dialer: new IosDialer(Linking),
     homeScreen: null,
     locale: new RealLocale(() => null),
-    phoneState: iosPhoneState,
+    phoneState: new IosPhoneState(Linking),
     systemSettings: iosSettings,
   };
 }

@@ -8,7 +8,7 @@ import { ListPage } from '../shared/list-page';
 import { useBackToSettings } from '../shared/page';
 import { EventRow } from './event-row';
 import { LastTimes } from './last-times';
-import { useTimeWords } from './use-time-words';
+import { useTimeWords } from '../shared/use-time-words';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { ActivitySummary } from '../../rules/activity';
 import { Card } from '../../ui/card';
 import { FactRow } from '../../ui/row';
 import { EventBadge } from './event-row';
-import { useTimeWords } from './use-time-words';
+import { useTimeWords } from '../shared/use-time-words';
 
 export function LastTimes({ summary }: { summary: ActivitySummary }): ReactElement {
   const { t } = useTranslation();

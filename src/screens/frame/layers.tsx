@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useApp, useIsCallShowing, useIsSosShowing } from '../../state/hooks';
 import { useFrame } from '../../ui/safe-frame';
 import { CallScreen } from '../call/call-screen';
-import { SosBar } from '../sos/sos-bar';
+import { PlainCountdown } from '../sos/plain-countdown';
+import { SosBar, useSosUnderSecondFinger } from '../sos/sos-bar';
 import { SosScreen } from '../sos/sos-screen';
 import { CrashBoundary } from './crash-boundary';
+import { DrawingErrorCatcher } from './drawing-error-catcher';
 
 /**
  * The call and SOS screens are not routes. They lie over the router for as long as their machines
@@ -16,9 +18,15 @@ export function Layers({ children: routes }: PropsWithChildren): ReactElement {
   const { top, bottom, side } = useFrame();
   const isCallShowing = useIsCallShowing();
   const isSosShowing = useIsSosShowing();
+  const checkForSos = useSosUnderSecondFinger();
+
+  function onTouchStart({ nativeEvent }: GestureResponderEvent): void {
+    presence.send({ type: 'TOUCHED' });
+    checkForSos(nativeEvent);
+  }
 
   return (
-    <View style={styles.fill} onTouchStart={() => presence.send({ type: 'TOUCHED' })}>
+    <View style={styles.fill} onTouchStart={onTouchStart}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { marginTop: top, marginBottom: bottom, marginHorizontal: side }]}
@@ -33,7 +41,11 @@ export function Layers({ children: routes }: PropsWithChildren): ReactElement {
           <SosBar />
         </Covered>
       </KeyboardAvoidingView>
-      {isSosShowing && <SosScreen />}
+      {isSosShowing && (
+        <DrawingErrorCatcher fallback={<PlainCountdown />}>
+          <SosScreen />
+        </DrawingErrorCatcher>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { clockFace, partOfDay } from '../../rules/clock';
@@ -6,9 +6,8 @@ import type { Box } from '../../rules/text-fit';
 import { fitFont, FitText } from '../../ui/fit-text';
 import { Text } from '../../ui/text';
 import { space, targets, textSizes } from '../../ui/theme';
+import { useCurrentMinute } from '../shared/use-current-minute';
 import { useDateFormat, useIs24HourClock } from '../shared/use-date-format';
-
-const MINUTE_MS = 60_000;
 
 export function Clock({ box }: { box: Box }): ReactElement {
   const { t } = useTranslation();
@@ -41,20 +40,6 @@ export function Clock({ box }: { box: Box }): ReactElement {
       </FitText>
     </View>
   );
-}
-
-function startOfMinute(): number {
-  return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
-}
-
-/** Looks every second, so it is right after a sleep or a clock change, but redraws once a minute. */
-function useCurrentMinute(): Date {
-  const [minute, setMinute] = useState(startOfMinute);
-  useEffect(() => {
-    const timer = setInterval(() => setMinute(startOfMinute()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return new Date(minute);
 }
 
 const styles = StyleSheet.create({

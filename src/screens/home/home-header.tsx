@@ -36,7 +36,7 @@ export function HomeHeader({ height }: { height: number }): ReactElement {
   return (
     <View style={[styles.header, { height }]}>
       <View style={box}>
-        {isExplainingHold ? <HoldHint box={box} /> : <ClockOrNotice box={box} />}
+        <Headline box={box} isExplainingHold={isExplainingHold} />
       </View>
       <Touchable
         label={t('home.setup')}
@@ -57,12 +57,19 @@ export function HomeHeader({ height }: { height: number }): ReactElement {
   );
 }
 
-function ClockOrNotice({ box }: { box: Box }): ReactElement {
+interface HeadlineProps {
+  box: Box;
+  isExplainingHold: boolean;
+}
+
+function Headline({ box, isExplainingHold }: HeadlineProps): ReactElement {
   const wasSosCancelled = useSelector(useApp().sos, (sos) =>
     sos.matches({ idle: 'justCancelled' }),
   );
   const phoneNotice = usePhoneFacts(({ status, power }) => noticeFor(status, power));
   const notice = wasSosCancelled ? 'sos_cancelled' : phoneNotice;
+  const isAboutCall = notice === 'sos_cancelled' || notice === 'in_call';
+  if (isExplainingHold && !isAboutCall) return <HoldHint box={box} />;
   return notice ? <NoticeBanner notice={notice} box={box} /> : <Clock box={box} />;
 }
 

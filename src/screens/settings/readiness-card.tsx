@@ -86,7 +86,7 @@ async function fix(app: App, problem: Problem): Promise<void> {
   }
 }
 
-/** Null until the speech engine has answered, which it may never do. */
+/** Null until the speech engine has answered. */
 function useHasVoice(): boolean | null {
   const { speech } = useApp();
   const { language } = useTranslation().i18n;

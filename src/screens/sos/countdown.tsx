@@ -7,12 +7,16 @@ import { BigButton } from '../../ui/big-button';
 import { FitText, useFittedHeight } from '../../ui/fit-text';
 import { Icon } from '../../ui/icon';
 import { useCallerWidth, useFrame, useIsShortScreen } from '../../ui/safe-frame';
-import { TapGuard } from '../../ui/tap-guard';
+import { TapGuard, useIsSettled } from '../../ui/tap-guard';
 import { radii, space, targets, textSizes, useTheme } from '../../ui/theme';
 import { CountdownPhoto } from './countdown-photo';
 
 // Cancel keeps this far from where SOS was, so that a second press cannot land on it.
-const CANCEL_DISTANCE = 32;
+export const CANCEL_DISTANCE = 32;
+
+export function useCancelHeight(): number {
+  return useIsShortScreen() ? targets.caller : targets.sos;
+}
 
 interface CountdownProps {
   contact: Contact;
@@ -28,23 +32,28 @@ export function Countdown({
   needsAnotherPress,
 }: CountdownProps): ReactElement {
   const { t } = useTranslation();
-  const { sos } = useApp();
+  const { device, sos } = useApp();
   const { background, text } = useTheme().surfaces.sos;
   const frame = useFrame();
   const width = useCallerWidth();
   const isShort = useIsShortScreen();
   const cancel = (): void => sos.send({ type: 'CANCEL' });
-  useBackButton(cancel);
+  // Android's Back button lies just below SOS, where a second press can slip.
+  const isSettled = useIsSettled('countdown');
+  useBackButton(() => {
+    if (isSettled) cancel();
+  });
 
   const title = t('call.calling', { name: contact.name });
   const titleBox = { width, height: isShort ? 70 : 110 };
-  const detail = needsAnotherPress ? t('sos.thenPressDial') : t('sos.onSpeaker');
+  const speakerPromise = device.system === 'android' ? t('sos.onSpeaker') : '';
+  const detail = needsAnotherPress ? t('sos.thenPressDial') : speakerPromise;
   const detailBox = { width, height: 46 };
   const wordsHeight =
     useFittedHeight(title, titleBox, textSizes.callerButton) +
     useFittedHeight(detail, detailBox, textSizes.caller) +
     space.large;
-  const cancelHeight = isShort ? targets.caller : targets.sos;
+  const cancelHeight = useCancelHeight();
   const controlsHeight = wordsHeight + cancelHeight + CANCEL_DISTANCE + targets.sos;
 
   return (

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canTryCall } from '../../rules/phone-status';
 import type { Contact } from '../../rules/setup';
 import { secondContactOf, sosContactOf } from '../../rules/slots';
-import { useApp, useBackButton, usePhoneFacts, useSetup } from '../../state/hooks';
+import { useApp, useBackButton, useSetup } from '../../state/hooks';
 import type { SosAttempt } from '../../state/sos-machine';
 import { BigButton } from '../../ui/big-button';
 import { useAnnouncement } from '../../ui/feedback';
@@ -13,11 +12,11 @@ import { useCallerWidth, useFrame, useIsShortScreen } from '../../ui/safe-frame'
 import { TapGuard } from '../../ui/tap-guard';
 import { space, targets, textSizes, useTheme } from '../../ui/theme';
 import { usePortrait } from '../shared/contact-face';
-import { NoticeBanner } from '../shared/notice-banner';
-import { useTimeFormat } from '../shared/use-date-format';
-import { useFormattedNumber } from '../shared/use-formatted-number';
+import { CANCEL_DISTANCE, useCancelHeight } from './countdown';
 import { SosBar, useHeightAboveSos } from './sos-bar';
+import { WhatHappened } from './what-happened';
 
+const BUTTON_SHARE_OF_SCREEN = 0.18;
 const TALLEST_BUTTON = 156;
 
 interface StillNeedHelpProps {
@@ -33,6 +32,7 @@ export function StillNeedHelp({ contact, attempt }: StillNeedHelpProps): ReactEl
   const setup = useSetup();
   const { top, bottom, side } = useFrame();
   const titleBox = { width: useCallerWidth(), height: useIsShortScreen() ? 50 : 110 };
+  const backHeight = useCancelHeight();
   const dismiss = (): void => sos.send({ type: 'DISMISS' });
   useBackButton(dismiss);
   useAnnouncement(t('sos.stillNeedHelp'));
@@ -57,59 +57,27 @@ export function StillNeedHelp({ contact, attempt }: StillNeedHelpProps): ReactEl
         </View>
         <CallButton contact={contact} label={t('sos.callAgain')} />
         {other && <CallButton contact={other} label={t('sos.callSecond', { name: other.name })} />}
-        <BigButton
-          kind="back"
-          picture="arrowFatLeft"
-          label={t('common.back')}
-          height={targets.caller}
-          onPress={dismiss}
-        />
+        {/* Back covers all of Cancel's place, so a second press on a call button cannot cancel. */}
+        <View style={styles.back}>
+          {' '}
+          <BigButton
+            kind="back"
+            picture="arrowFatLeft"
+            label={t('common.back')}
+            height={backHeight}
+            onPress={dismiss}
+          />
+        </View>
       </TapGuard>
       <SosBar />
     </View>
   );
 }
 
-/** Says only what the app knows. It cannot know whether anyone answered. */
-function WhatHappened({ contact, attempt }: StillNeedHelpProps): ReactElement {
-  const { t } = useTranslation();
-  const timeFormat = useTimeFormat();
-  const status = usePhoneFacts((facts) => facts.status);
-  const number = useFormattedNumber(contact.phoneE164);
-  const width = useCallerWidth();
-  const box = { width, height: useIsShortScreen() ? 68 : 90 };
-
-  if (status.inCall)
-    return <NoticeBanner notice="in_call" box={{ width, height: targets.caller }} />;
-
-  function sentenceFor({ result, at }: SosAttempt): string {
-    if (!canTryCall(contact.phoneE164, status)) return t('call.noLine');
-    if (result === 'refused') return t('call.failed');
-    const facts = { name: contact.name, time: timeFormat.format(new Date(at)) };
-    return result === 'dialed' ? t('sos.dialed', facts) : t('sos.dialerOpened', facts);
-  }
-
-  const mustDialByHand = attempt === null || attempt.result === 'refused';
-  return (
-    <>
-      {attempt && (
-        <FitText centered ink="secondary" box={box} size={26}>
-          {sentenceFor(attempt)}
-        </FitText>
-      )}
-      {mustDialByHand && (
-        <FitText bold centered box={{ width, height: 46 }} size={36}>
-          {number}
-        </FitText>
-      )}
-    </>
-  );
-}
-
 function CallButton({ contact, label }: { contact: Contact; label: string }): ReactElement {
   const app = useApp();
-  const fifthOfScreen = Math.floor(useHeightAboveSos() / 5);
-  const height = Math.max(targets.caller, Math.min(TALLEST_BUTTON, fifthOfScreen));
+  const share = Math.floor(useHeightAboveSos() * BUTTON_SHARE_OF_SCREEN);
+  const height = Math.max(targets.caller, Math.min(TALLEST_BUTTON, share));
   const face = { ...usePortrait(contact), size: Math.floor(height * 0.62) };
   return (
     <BigButton
@@ -124,5 +92,6 @@ function CallButton({ contact, label }: { contact: Contact; label: string }): Re
 
 const styles = StyleSheet.create({
   content: { gap: space.small, paddingHorizontal: space.medium },
+  back: { marginTop: CANCEL_DISTANCE - space.medium - space.small },
   words: { flex: 1, justifyContent: 'center' },
 });

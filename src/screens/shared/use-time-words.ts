@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { recentDay } from '../../rules/clock';
-import { useDateFormat, useTimeFormat } from '../shared/use-date-format';
+import { useDateFormat, useTimeFormat } from './use-date-format';
 
 interface TimeWords {
   dayOf: (at: string) => string;
