@@ -46,6 +46,11 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [deviceLibraries] }] },
   },
   {
+    // Words come from the language files, and a stray space outside <Text> is an error on a phone.
+    files: ['src/**/*.tsx'],
+    rules: { 'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }] },
+  },
+  {
     files: ['src/rules/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [reactLibraries] }] },
   },

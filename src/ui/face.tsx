@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { initialsOf } from '../rules/name';
 import { fittingSize, type Box } from '../rules/text-fit';
+import { Icon } from './icon';
 import { Text } from './text';
 import { faceColors } from './theme';
 
@@ -71,6 +72,8 @@ interface InitialsProps {
 
 function Initials({ name, face, color }: InitialsProps): ReactElement {
   const initials = initialsOf(name);
+  if (initials === '') return <Icon name="user" color={color} size={face.height / 2} />;
+
   const box = { width: face.width * 0.7, height: face.height * 0.7 };
   const size = fittingSize(initials, box, SMALLEST_INITIALS, Math.floor(face.height * 0.55));
   return (

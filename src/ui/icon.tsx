@@ -41,6 +41,7 @@ import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
@@ -89,6 +90,7 @@ const icons = {
   stopCircle: () => StopCircleIcon,
   translate: () => TranslateIcon,
   trash: () => TrashIcon,
+  user: () => UserIcon,
   users: () => UsersIcon,
   warning: () => WarningIcon,
   wifiSlash: () => WifiSlashIcon,

@@ -2,10 +2,15 @@
 
 import { enterPassword, hold, press, startPreview } from './preview';
 
+// Saving a picture makes Metro show its refresh badge.
+const PHONE_ONLY = 'body > :not(#root) { visibility: hidden }';
+
 async function takeScreenshots(page) {
   async function shoot(name, visibleText) {
     await page.locator('#root').getByText(visibleText, { exact: true }).waitFor();
-    await page.locator('#root').screenshot({ path: `docs/screenshots/${name}.png` });
+    await page
+      .locator('#root')
+      .screenshot({ path: `docs/screenshots/${name}.png`, style: PHONE_ONLY });
   }
 
   await press(page, 'Load sample setup');

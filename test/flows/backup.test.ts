@@ -44,7 +44,6 @@ test('fifty contacts go through a file into a fresh install, photos byte for byt
     contacts,
     sosContact: contacts[41],
     secondContact: contacts[2],
-    defaultRegion: 'CA',
   });
   for (const { photoUri, slotIndex } of contacts) {
     first.photoFiles.files.set(
@@ -62,8 +61,17 @@ test('fifty contacts go through a file into a fresh install, photos byte for byt
   await createPassword('5678');
 
   expect(payloadOf(storedSetup(second))).toEqual(payloadOf(storedSetup(first)));
-  expect(storedSetup(second).settings.defaultRegion).toBe('CA');
   expect(photosInSlotOrder(second)).toEqual(photosInSlotOrder(first));
+});
+
+test('a backup brings its country, language and voice setting', async () => {
+  const settings = { defaultRegion: 'CA', language: 'en', voiceConfirm: false };
+  const phone = await openFileOnGrandpasPhone({ chosen: await saveBackupOf(phoneWith(settings)) });
+
+  await press('Replace setup');
+  await createPassword('5678');
+
+  expect(storedSetup(phone).settings).toMatchObject(settings);
 });
 
 test('the file holds no password hash and no activity', async () => {

@@ -220,6 +220,16 @@ describe('no caretaker screen is reached', () => {
     },
   );
 
+  test('by opening the editor on a draft that the caretaker left', async () => {
+    const phone = await openSettings({ contacts: [mum] });
+    await press('Mum');
+    await leaveAndReturn(phone);
+
+    await happen(() => router.push('/contact'));
+
+    expectHome();
+  });
+
   test('by a link from another app', () => {
     expect(redirectSystemPath({ path: 'simplephone://settings', initial: true })).toBe('/');
   });

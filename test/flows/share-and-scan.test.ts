@@ -16,7 +16,7 @@ import {
 } from '../support/app';
 import { crowd, longJapaneseName, mum } from '../support/people';
 import { setupWith, storedNames, storedPictures, storedSetup } from '../support/phone';
-import { readCodeOnScreen, showToCamera } from '../support/qr-reader';
+import { marginInModules, readCodeOnScreen, showToCamera } from '../support/qr-reader';
 
 const sevenPeople = payloadOf(setupWith({ contacts: crowd(7), lockMode: 'smart' }));
 
@@ -70,6 +70,12 @@ describe('one code', () => {
       sosSlot: 1,
       secondSlot: 2,
     });
+  });
+
+  test('has the margin of four modules that scanners need, even at its coarsest', async () => {
+    await openShare();
+
+    expect(marginInModules()).toBeGreaterThanOrEqual(4);
   });
 
   test('comes with a note that photos are not included', async () => {
@@ -145,7 +151,11 @@ describe('small codes', () => {
 });
 
 describe('Scan', () => {
-  const oldSetup = { contacts: [{ ...mum, photoUri: 'mum.jpg' }] };
+  const oldSetup = {
+    contacts: [{ ...mum, photoUri: 'mum.jpg' }],
+    defaultRegion: 'CA',
+    language: 'en',
+  };
 
   async function scanSevenPeople() {
     const phone = await openScan(oldSetup);
@@ -187,6 +197,15 @@ describe('Scan', () => {
 
     expect(write.mock.calls.filter(([key]) => key === 'setup')).toHaveLength(1);
     expect(storedSetup(phone).settings.passwordHash).not.toBe(oldHash);
+  });
+
+  test('keeps this phone’s country and language, which a code does not carry', async () => {
+    const phone = await scanSevenPeople();
+
+    await press('Replace setup');
+    await createPassword('5678');
+
+    expect(storedSetup(phone).settings).toMatchObject({ defaultRegion: 'CA', language: 'en' });
   });
 
   test('removes the old photos', async () => {

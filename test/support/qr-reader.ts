@@ -21,6 +21,11 @@ export function readCodeOnScreen() {
   return jsQR(pixels, side, side).data;
 }
 
+export function marginInModules() {
+  const { minX, strokeWidth: moduleSize } = visibleDrawing();
+  return -minX / moduleSize;
+}
+
 function visibleDrawing() {
   const shown = control('Setup code').children.find((code) => code.props.style?.display !== 'none');
   const canvas = within(shown).UNSAFE_getByType('RNSVGSvgViewAndroid');

@@ -50,10 +50,9 @@ function RemarkMessage({ remark }: { remark: Remark }): ReactElement {
   switch (remark.kind) {
     case 'bad_number':
       return (
-        <Message
-          tone="bad"
-          title={leftOut}
-        >{`${t('numberCauses.notValid')} ${t(`numberCauses.${remark.cause}`)}`}</Message>
+        <Message tone="bad" title={leftOut}>
+          {[t('numberCauses.notValid'), t(`numberCauses.${remark.cause}`)].join(' ')}
+        </Message>
       );
     case 'no_free_slot':
       return (

@@ -59,7 +59,6 @@ export function StillNeedHelp({ contact, attempt }: StillNeedHelpProps): ReactEl
         {other && <CallButton contact={other} label={t('sos.callSecond', { name: other.name })} />}
         {/* Back covers all of Cancel's place, so a second press on a call button cannot cancel. */}
         <View style={styles.back}>
-          {' '}
           <BigButton
             kind="back"
             picture="arrowFatLeft"
