@@ -1,16 +1,13 @@
 // `npm run screenshots` makes the README's pictures from the running preview.
 
+import { writeFileSync } from 'node:fs';
 import { enterPassword, hold, press, startPreview } from './preview';
 
-// Saving a picture makes Metro show its refresh badge.
-const PHONE_ONLY = 'body > :not(#root) { visibility: hidden }';
-
 async function takeScreenshots(page) {
+  const pictures = new Map();
   async function shoot(name, visibleText) {
     await page.locator('#root').getByText(visibleText, { exact: true }).waitFor();
-    await page
-      .locator('#root')
-      .screenshot({ path: `docs/screenshots/${name}.png`, style: PHONE_ONLY });
+    pictures.set(name, await page.locator('#root').screenshot());
   }
 
   await press(page, 'Load sample setup');
@@ -28,6 +25,9 @@ async function takeScreenshots(page) {
   await hold(page, 'Setup');
   await enterPassword(page, '1234', 'Unlock');
   await shoot('settings', 'Ready for calls');
+
+  // Saved last, because a changed file makes Metro show its refresh badge.
+  for (const [name, picture] of pictures) writeFileSync(`docs/screenshots/${name}.png`, picture);
 }
 
 async function main() {

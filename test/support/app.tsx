@@ -8,7 +8,7 @@ import { PASSWORD, phoneWith } from './phone';
 
 export { screen };
 
-export const TUESDAY_10_42 = new Date(2027, 0, 5, 10, 42);
+const TUESDAY_10_42 = new Date(2027, 0, 5, 10, 42);
 
 const SECONDS_TO_FIND_A_BUTTON = 0.6;
 

@@ -6,7 +6,6 @@ export default {
     back: 'رجوع',
     cancel: 'إلغاء',
     done: 'تم',
-    change: 'تغيير',
     sos: 'SOS',
     on: 'مفعّل',
     off: 'متوقف',

@@ -6,7 +6,6 @@ export default {
     back: 'Zurück',
     cancel: 'Abbrechen',
     done: 'Fertig',
-    change: 'Ändern',
     sos: 'SOS',
     on: 'An',
     off: 'Aus',

@@ -6,7 +6,6 @@ export default {
     back: 'Back',
     cancel: 'Cancel',
     done: 'Done',
-    change: 'Change',
     sos: 'SOS',
     on: 'On',
     off: 'Off',

@@ -6,7 +6,6 @@ export default {
     back: 'Atrás',
     cancel: 'Cancelar',
     done: 'Listo',
-    change: 'Cambiar',
     sos: 'SOS',
     on: 'Activado',
     off: 'Desactivado',

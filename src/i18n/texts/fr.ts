@@ -6,7 +6,6 @@ export default {
     back: 'Retour',
     cancel: 'Annuler',
     done: 'Terminé',
-    change: 'Changer',
     sos: 'SOS',
     on: 'Activé',
     off: 'Désactivé',

@@ -6,7 +6,6 @@ export default {
     back: 'वापस',
     cancel: 'रद्द करें',
     done: 'हो गया',
-    change: 'बदलें',
     sos: 'SOS',
     on: 'चालू',
     off: 'बंद',

@@ -6,7 +6,6 @@ export default {
     back: 'Indietro',
     cancel: 'Annulla',
     done: 'Fatto',
-    change: 'Cambia',
     sos: 'SOS',
     on: 'Sì',
     off: 'No',

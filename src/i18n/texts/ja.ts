@@ -6,7 +6,6 @@ export default {
     back: 'もどる',
     cancel: 'やめる',
     done: '完了',
-    change: '変更',
     sos: 'SOS',
     on: 'オン',
     off: 'オフ',

@@ -6,7 +6,6 @@ export default {
     back: '뒤로',
     cancel: '취소',
     done: '완료',
-    change: '바꾸기',
     sos: 'SOS',
     on: '켜짐',
     off: '꺼짐',

@@ -6,7 +6,6 @@ export default {
     back: 'Voltar',
     cancel: 'Cancelar',
     done: 'Pronto',
-    change: 'Mudar',
     sos: 'SOS',
     on: 'Ativado',
     off: 'Desativado',

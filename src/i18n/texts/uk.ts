@@ -6,7 +6,6 @@ export default {
     back: 'Назад',
     cancel: 'Скасувати',
     done: 'Готово',
-    change: 'Змінити',
     sos: 'SOS',
     on: 'Увімкнено',
     off: 'Вимкнено',

@@ -6,7 +6,6 @@ export default {
     back: '返回',
     cancel: '取消',
     done: '完成',
-    change: '修改',
     sos: 'SOS',
     on: '已开启',
     off: '已关闭',
