@@ -13,6 +13,8 @@ const transformIgnorePatterns = [`/node_modules/(?!${untranspiledPackages.join('
 module.exports = {
   // With a cold cache, the first test compiles every screen or bundles the whole preview.
   testTimeout: 400_000,
+  // A worker grows with each file of flows, until it is too large to exit in the time jest allows.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     {
       displayName: 'phone',
