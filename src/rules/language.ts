@@ -1,7 +1,14 @@
 const FALLBACK_LANGUAGE = 'en';
 
-function sameLanguage(first: string, second: string): boolean {
-  return first.split('-')[0] === second.split('-')[0];
+/** `pt` for `pt-BR`. */
+export function baseLanguage(tag: string): string {
+  const [language] = tag.toLowerCase().split(/[-_]/);
+  // Android's speech services list Chinese as Mandarin.
+  return language === 'cmn' ? 'zh' : language;
+}
+
+export function isSameLanguage(tag: string, otherTag: string): boolean {
+  return baseLanguage(tag) === baseLanguage(otherTag);
 }
 
 /** The caretaker's choice, else the first of the phone's languages that the app has. */
@@ -12,7 +19,7 @@ export function chooseLanguage(
 ): string {
   const wanted = chosen === null ? phoneTags : [chosen, ...phoneTags];
   for (const tag of wanted) {
-    const relatives = available.filter((language) => sameLanguage(language, tag));
+    const relatives = available.filter((language) => isSameLanguage(language, tag));
     const match = relatives.find((language) => tag.startsWith(language)) ?? relatives[0];
     if (match) return match;
   }

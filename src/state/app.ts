@@ -62,7 +62,9 @@ export class App {
     );
 
     keepFollowUpThroughRestart(this.sos, storage, setupStore.setup?.contacts ?? []);
-    setupStore.state.subscribe(() => this.followLanguage());
+    setupStore.state.subscribe(({ setup }, previous) => {
+      if (setup?.settings.language !== previous.setup?.settings.language) this.followLanguage();
+    });
     bestEffort(() => lifecycle.onLeave(() => this.onLeave()));
     bestEffort(() => lifecycle.onReturn(() => this.onReturn()));
     bestEffort(() => lifecycle.onCrash(() => this.onCrash()));

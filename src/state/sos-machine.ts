@@ -17,6 +17,13 @@ const HANDOVER_MS = 3000;
 const CANCELLED_NOTICE_MS = 6000;
 const PRACTICE_ENDING_MS = 2000;
 
+/** What is both said and shown when an SOS call did not go out. */
+export const FAILURE_WORDS = {
+  refused: 'call.failed',
+  no_line: 'call.noLine',
+  flight_mode: 'notices.flight_mode.title',
+} as const;
+
 interface Services {
   activity: ActivityStore;
   calls: Calls;
@@ -85,11 +92,9 @@ export const sosMachine = setup({
     },
     sayAnySurprise: ({ context: { speech, translator, attempt, needsAnotherPress } }) => {
       const { result } = present(attempt);
-      if (result === 'no_line') speech.say(translator.t('call.noLine'));
-      if (result === 'flight_mode') speech.say(translator.t('notices.flight_mode.title'));
-      if (result === 'refused') speech.say(translator.t('call.failed'));
-      if (result === 'dialer_opened' && !needsAnotherPress)
-        speech.say(translator.t('call.pressDial'));
+      if (result === 'dialed') return;
+      if (result !== 'dialer_opened') speech.say(translator.t(FAILURE_WORDS[result]));
+      else if (!needsAnotherPress) speech.say(translator.t('call.pressDial'));
     },
     reportCancellation: ({ context: { speech, translator, activity, contact } }) => {
       speech.say(translator.t('sos.cancelled'));

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
-import { isSameLanguage } from './base-language';
+import { isSameLanguage } from '../../rules/language';
 
 const ANDROID_13 = 33;
 

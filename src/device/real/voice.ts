@@ -2,7 +2,7 @@ import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
 import { Platform } from 'react-native';
 
 import type { Voice } from '../feedback';
-import { baseLanguage, isSameLanguage } from './base-language';
+import { baseLanguage, isSameLanguage } from '../../rules/language';
 
 export class RealVoice implements Voice {
   private isStopped = false;

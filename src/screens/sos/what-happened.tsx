@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { recentDay } from '../../rules/clock';
 import type { Contact } from '../../rules/setup';
 import { usePhoneFacts } from '../../state/hooks';
-import type { SosAttempt } from '../../state/sos-machine';
+import { FAILURE_WORDS, type SosAttempt } from '../../state/sos-machine';
 import { FitText } from '../../ui/fit-text';
 import { useCallerWidth, useIsShortScreen } from '../../ui/safe-frame';
 import { targets } from '../../ui/theme';
@@ -45,16 +45,15 @@ function Sentence({ name, result, at }: SosAttempt & { name: string }): ReactEle
   const wasToday = recentDay(new Date(at), useCurrentMinute()) === 'today';
   const time = wasToday ? timeOf(at) : `${timeOf(at)} (${dayOf(at)})`;
 
-  const sentences = {
-    dialed: t('sos.dialed', { name, time }),
-    dialer_opened: t('sos.dialerOpened', { name, time }),
-    refused: t('call.failed'),
-    no_line: t('call.noLine'),
-    flight_mode: t('notices.flight_mode.title'),
-  };
+  function sentence(): string {
+    if (result === 'dialed') return t('sos.dialed', { name, time });
+    if (result === 'dialer_opened') return t('sos.dialerOpened', { name, time });
+    return t(FAILURE_WORDS[result]);
+  }
+
   return (
     <FitText centered ink="secondary" box={box} size={26}>
-      {sentences[result]}
+      {sentence()}
     </FitText>
   );
 }
